@@ -1,0 +1,5 @@
+export * from './bagRules.js';
+export * from './flight.js';
+export * from './flightInput.js';
+export * from './gaps.js';
+export * from './plastics.js';
