@@ -3,3 +3,4 @@ export * from './flight.js';
 export * from './flightInput.js';
 export * from './gaps.js';
 export * from './plastics.js';
+export * from './search/index.js';
