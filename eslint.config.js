@@ -32,6 +32,7 @@ export default [
       '@stylistic/array-bracket-newline': ['error', 'consistent'],
       '@stylistic/array-element-newline': 'off',
       'import-x/no-extraneous-dependencies': 'off',
+      'import-x/prefer-default-export': 'off',
       // Airbnb's ban on for…of is about old browsers; Node and Hermes run it natively.
       'no-restricted-syntax': 'off',
     },
