@@ -1,0 +1,3 @@
+export const sendVersion = (published) => (req, res) => {
+  res.json({ version: published.current().version });
+};
