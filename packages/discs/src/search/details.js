@@ -1,7 +1,8 @@
-import { WEIGHT_RANGE } from '../bagRules.js';
-import { FIT } from './lexicon.js';
-import { isGuess, isWhole, spelledMentions, withGuesses, wordsIn } from './mentions.js';
-import { isWithin, parseQuery, queryWordsOf, sizeOf } from './query.js';
+import { checkEntryDetails } from '../bagRules.js';
+import { isGuess, isUnfinished, isWhole, wordsIn } from './lexicon.js';
+import { isWithin, maskOf, sizeOf, union } from './masks.js';
+import { spelledMentions, withGuesses } from './mentions.js';
+import { parseQuery } from './query.js';
 import { wordsOf } from './text.js';
 import { textIndexOf } from './textIndex.js';
 
@@ -16,33 +17,45 @@ const byCoverage = (a, b) => Number(isGuess(a)) - Number(isGuess(b))
 
 const bestWordsOf = (mentions) => wordsIn([...mentions].sort(byCoverage).slice(0, 1));
 
-function plasticOf(index, text, mold) {
-  const query = parseQuery(queryWordsOf(text));
-  const { names, brands, plastics } = withGuesses(index, query, spelledMentions(index, query));
-  const taken = bestWordsOf(names) | bestWordsOf(brands);
-  const vague = taken | query.filler | wordsIn(query.traits);
+/** `stan` is no slip for Star, and `eagle x` is not in XT. */
+function isLongEnough(plastic, { words }) {
+  if (isGuess(plastic)) return plastic.term.key.length >= MIN_LENGTH_OF_GUESS;
+  const isOneLetter = words.some((word, at) => word.length === 1 && plastic.mask === maskOf(at));
+  return !(isOneLetter && isUnfinished(plastic));
+}
 
-  const isSoldIn = ({ term }) => Number(mold.plastics.includes(term.subject.name));
+/** `halo` could be Halo Star or Halo Champion, so it is "Halo". */
+function sharedWordsOf([name = '', ...others]) {
+  const isShared = (word) => others.every((other) => other.split(' ').includes(word));
+  return name.split(' ').filter(isShared).join(' ');
+}
+
+function plasticOf(index, text, mold) {
+  const query = parseQuery(text, index.knownWords);
+  const { names, brands, plastics } = withGuesses(index, query, spelledMentions(index, query));
+  const taken = [bestWordsOf(names), bestWordsOf(brands), query.idioms].reduce(union);
+  // `tour` is not Tournament, nor `putter` Putter Line.
+  const vague = [taken, query.filler, wordsIn(query.traits)].reduce(union);
+
+  const nameOf = ({ term }) => term.subject.name;
+  const isSoldIn = (plastic) => Number(mold.plastics.includes(nameOf(plastic)));
   const byLikelihood = (a, b) => byCoverage(a, b)
     || a.term.starts.length - b.term.starts.length
     || isSoldIn(b) - isSoldIn(a);
-  const [best, ...others] = plastics
+  const named = plastics
     .filter((plastic) => !isWithin(plastic.mask, isWhole(plastic) ? taken : vague))
-    .filter(({ fit, term }) => fit > FIT.slip || term.key.length >= MIN_LENGTH_OF_GUESS)
+    .filter((plastic) => isLongEnough(plastic, query))
     .sort(byLikelihood);
-
-  const isUnclear = others.some((other) => (
-    other.term.key !== best.term.key && byLikelihood(best, other) === 0
-  ));
-  return best && !isUnclear ? best.term.subject.name : null;
+  const likeliest = named.filter((plastic) => byLikelihood(named[0], plastic) === 0);
+  return sharedWordsOf(likeliest.map(nameOf)) || null;
 }
 
 function weightOf(text, takenWords) {
   const weights = [...text.normalize('NFKC').matchAll(NUMBER)]
-    .filter(([, number]) => number >= WEIGHT_RANGE.min && number <= WEIGHT_RANGE.max)
-    .filter(([, number, unit]) => unit || !takenWords.includes(number));
-  const grams = Number((weights.find(([, , unit]) => unit) ?? weights[0])?.[1]);
-  return Number.isInteger(grams) ? grams : null;
+    .filter(([, number, unit]) => unit || !takenWords.includes(number))
+    .map(([, number, unit]) => ({ unit, ...checkEntryDetails({ weightGrams: number }).value }))
+    .filter(({ weightGrams }) => weightGrams);
+  return (weights.findLast(({ unit }) => unit) ?? weights.at(-1))?.weightGrams ?? null;
 }
 
 /** The plastic and weight that a query names for `mold`, which need not be in the catalog. */

@@ -1,4 +1,4 @@
-import { isWithin, maskOf, overlaps } from './query.js';
+import { isWithin, maskOf, overlaps, union, without } from './masks.js';
 
 /** How well typed words fit a name, worst first. The examples are for `roc`. */
 export const FIT = {
@@ -12,6 +12,11 @@ export const FIT = {
   firstWord: 7, // Roc3
   whole: 8,
 };
+
+export const isWhole = ({ fit }) => fit === FIT.whole;
+export const isGuess = ({ fit }) => fit <= FIT.slip;
+export const isUnfinished = ({ fit }) => fit === FIT.start || fit === FIT.laterStart;
+export const wordsIn = (mentions) => mentions.reduce((all, { mask }) => union(all, mask), 0);
 
 // Anything shorter is only looked for where a word starts.
 const PIECE_LENGTH = 3;
@@ -59,6 +64,8 @@ function fitAt({ key, starts }, from, to) {
   return endsWord ? FIT.laterWord : FIT.laterStart;
 }
 
+const termsHolding = (terms, text) => terms?.filter(({ key }) => key.includes(text)) ?? [];
+
 function locate(term, text, mask) {
   const { key, starts } = term;
   const from = key.startsWith(text)
@@ -72,6 +79,7 @@ function locate(term, text, mask) {
 function joinParts(parts) {
   if (parts.length === 1) return parts[0];
   const [longest, ...others] = parts.sort((a, b) => (b.to - b.from) - (a.to - a.from));
+  if (longest.fit < FIT.laterStart) return longest;
   const joined = [longest];
   for (const part of others) {
     const isNew = joined.every(({ mask, from, to }) => (
@@ -82,7 +90,7 @@ function joinParts(parts) {
   const length = joined.reduce((sum, { from, to }) => sum + to - from, 0);
   return {
     term: longest.term,
-    mask: joined.reduce((mask, part) => mask | part.mask, 0),
+    mask: wordsIn(joined),
     fit: length === longest.term.key.length ? FIT.whole : longest.fit,
   };
 }
@@ -90,28 +98,29 @@ function joinParts(parts) {
 /** The terms that the query spells, wholly or in part: `{ term, mask, fit }` for each. */
 export function findMentions({ byPiece, inside }, { words, filler }) {
   const lastWord = words.length - 1;
+  const worstFit = inside ? FIT.inside : FIT.laterStart;
   const partsByTerm = new Map();
 
-  words.forEach((word, first) => {
-    let terms = byPiece.get(word.slice(0, PIECE_LENGTH)) ?? [];
-    for (let last = first; last <= lastWord && terms.length > 0; last += 1) {
-      const text = words.slice(first, last + 1).join('');
-      const mask = maskOf(first, last);
-      const worstFit = inside && last === first ? FIT.inside : FIT.laterStart;
+  words.forEach((_, first) => {
+    let text = '';
+    let terms;
+    for (let last = first; last <= lastWord; last += 1) {
+      const hadPiece = text.length >= PIECE_LENGTH;
+      if (hadPiece && terms.length === 0) break;
+      text += words[last];
+      terms = termsHolding(hadPiece ? terms : byPiece.get(text.slice(0, PIECE_LENGTH)), text);
+
       // A lone letter starts a longer word only while it is still being typed.
       const mustBeWord = text.length === 1 && last < lastWord;
-
-      terms = terms.filter((term) => term.key.includes(text));
-      terms.forEach((term) => {
-        const part = locate(term, text, mask);
-        const isUnfinished = part.fit === FIT.start || part.fit === FIT.laterStart;
-        if (part.fit < worstFit || (mustBeWord && isUnfinished)) return;
-        addToGroup(partsByTerm, term, part);
-      });
+      for (const term of terms) {
+        const part = locate(term, text, maskOf(first, last));
+        const counts = part.fit >= worstFit && !(mustBeWord && isUnfinished(part));
+        if (counts) addToGroup(partsByTerm, term, part);
+      }
     }
   });
 
-  const finishedFiller = filler & ~maskOf(lastWord);
+  const finishedFiller = without(filler, maskOf(lastWord));
   return [...partsByTerm.values()].map(joinParts)
     .filter(({ mask, fit }) => fit === FIT.whole || !isWithin(mask, finishedFiller));
 }

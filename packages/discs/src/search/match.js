@@ -1,44 +1,55 @@
-import { FIT } from './lexicon.js';
-import { isGuess, isWhole, spelledMentions, withGuesses } from './mentions.js';
-import { isWithin, parseQuery, queryWordsOf } from './query.js';
+import { FIT, isWhole, wordsIn } from './lexicon.js';
+import { isWithin, overlaps } from './masks.js';
+import { spelledMentions, withGuesses } from './mentions.js';
+import { parseQuery } from './query.js';
 import { listDescribed, readNames, withoutPadding } from './readings.js';
 import { textIndexOf } from './textIndex.js';
 
 const placesOf = (readings) => readings.map(({ place }) => place);
 
-/** Merges the molds that a query names with those that it only describes (`innova putter`). */
-function answerOf(index, query, mentions, readings) {
-  const named = withoutPadding(readings);
-  const [best] = named;
-  const namesBrand = mentions.brands.some(isWhole);
-  const isSettled = best?.strays === 0 && isWhole(best) && !namesBrand;
-  const described = isSettled ? [] : listDescribed(index, query, mentions);
-  if (described.length === 0) return { best, places: placesOf(named), strays: best?.strays ?? Infinity };
+// `esp` sits in the middle of Trespass by chance.
+const isClear = ({ fit }) => fit !== FIT.inside;
 
-  const complete = named.filter((reading) => reading.strays === 0);
-  const fitToLead = namesBrand ? FIT.whole : FIT.ending;
-  const leading = complete.filter(({ fit }) => fit >= fitToLead);
+// Once a name fits, `innova d` is on its way to Destroyer and doesn't ask for DX plastic.
+const withoutFaint = ({ brands, plastics }) => ({
+  brands: brands.filter(({ fit }) => fit >= FIT.start || fit === FIT.slip),
+  plastics: plastics.filter(isWhole),
+});
+
+/** Merges the molds that a query names with those that it only describes (`innova putter`). */
+function answerOf(index, query, mentions) {
+  const named = withoutPadding(readNames(index, query, mentions), query);
+  const [best] = named;
+  const namedOnly = { places: placesOf(named), strays: best?.strays ?? Infinity };
+
+  const brandWords = wordsIn(mentions.brands.filter(isWhole));
+  const isBrandToo = ({ mask }) => overlaps(mask, brandWords);
+  const isComplete = ({ own }) => isWithin(query.needed, own);
+  if (best && isWhole(best) && isComplete(best) && !isBrandToo(best)) return namedOnly;
+
+  const complete = named.filter(isComplete);
+  const description = complete.some(isClear) ? withoutFaint(mentions) : mentions;
+  const described = listDescribed(index, query, description);
+  if (described.length === 0) return namedOnly;
+
+  const leading = named.filter((reading) => (isWhole(reading)
+    ? reading.strays === 0
+    : isComplete(reading) && isClear(reading) && !isBrandToo(reading)));
   return { places: placesOf(leading).concat(described, placesOf(complete)), strays: 0 };
 }
 
-function answerWords(index, words) {
-  const query = parseQuery(words);
+function bestAnswerOf(index, query) {
   const spelled = spelledMentions(index, query);
-  const literal = answerOf(index, query, spelled, readNames(index, query, spelled));
+  const literal = answerOf(index, query, spelled);
   if (literal.strays === 0) return literal;
 
-  // A guess displaces a name typed in full only by accounting for it: `halo wriath`.
-  const typedName = literal.best && isWhole(literal.best) ? literal.best.mask : 0;
-  const mentions = withGuesses(index, query, spelled);
-  const readings = readNames(index, query, mentions)
-    .filter((reading) => !isGuess(reading) || isWithin(typedName, reading.own));
-  const guessed = answerOf(index, query, mentions, readings);
+  const guessed = answerOf(index, query, withGuesses(index, query, spelled));
   return guessed.strays < literal.strays ? guessed : literal;
 }
 
 /** The molds that `text` asks for, best first. */
 export function matchMolds(catalog, text) {
   const index = textIndexOf(catalog);
-  const { places } = answerWords(index, queryWordsOf(text));
+  const { places } = bestAnswerOf(index, parseQuery(text, index.knownWords));
   return [...new Set(places)].map((place) => index.molds[place]);
 }

@@ -1,17 +1,13 @@
-import { FIT, findMentions } from './lexicon.js';
-import { isWithin, maskOf } from './query.js';
+import { FIT, findMentions, isWhole, wordsIn } from './lexicon.js';
+import { isWithin, maskOf, union } from './masks.js';
 import { guessMentions } from './slips.js';
-
-export const isWhole = ({ fit }) => fit === FIT.whole;
-export const isGuess = ({ fit }) => fit <= FIT.slip;
-export const wordsIn = (mentions) => mentions.reduce((all, { mask }) => all | mask, 0);
 
 /** The mold names, brands and plastics that a query spells. */
 export function spelledMentions(index, query) {
   const brands = findMentions(index.brands, query);
   const wholeBrands = brands.filter(isWhole);
   query.words.forEach((word, at) => index.nicknames.get(word)?.forEach((term) => {
-    brands.push({ term, mask: maskOf(at), fit: FIT.start });
+    brands.push({ term, mask: maskOf(at), fit: FIT.laterStart });
   }));
 
   // Max is a mold and so is Mint, but not in `max weight` or `mint discs`.
@@ -27,10 +23,12 @@ export function spelledMentions(index, query) {
 
 /** Adds those that it may misspell. */
 export function withGuesses(index, query, { names, brands, plastics }) {
-  const known = query.filler | wordsIn(query.traits)
-    | wordsIn(brands.filter(isWhole)) | wordsIn(plastics.filter(isWhole));
+  const known = union(
+    query.filler,
+    wordsIn(query.traits.concat(brands.filter(isWhole), plastics.filter(isWhole))),
+  );
   // One mold's name may be a slip for another's (`innova wrath`), but not for anything else.
-  const knownOrNamed = known | wordsIn(names.filter(isWhole));
+  const knownOrNamed = union(known, wordsIn(names.filter(isWhole)));
   return {
     names: names.concat(guessMentions(index.names, query, known)),
     brands: brands.concat(guessMentions(index.brands, query, knownOrNamed)),

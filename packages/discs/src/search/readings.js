@@ -1,15 +1,14 @@
-import { FIT } from './lexicon.js';
-import { isGuess, isWhole, wordsIn } from './mentions.js';
-import { isWithin, maskOf, overlaps, sizeOf } from './query.js';
+import { FIT, isGuess, isUnfinished, isWhole, wordsIn } from './lexicon.js';
+import { isWithin, maskOf, overlaps, sizeOf, union, without } from './masks.js';
 
 const MIN_LENGTH_OF_LONE_GUESS = 5;
 
 function addWords(wordsByKey, key, mask) {
-  wordsByKey.set(key, (wordsByKey.get(key) ?? 0) | mask);
+  wordsByKey.set(key, union(wordsByKey.get(key) ?? 0, mask));
 }
 
-const traitWordsOf = ({ traits }, mold) => (
-  traits.length === 0 ? 0 : wordsIn(traits.filter(({ fits }) => fits(mold)))
+const withTraitWords = (words, { traits }, mold) => (
+  traits.reduce((all, { mask, fits }) => (fits(mold) ? union(all, mask) : all), words ?? 0)
 );
 
 /** Among words that mean nothing to the catalog, a weak fit is more likely chance than intent. */
@@ -22,11 +21,24 @@ function isCredible(reading, query, aside) {
   return fit >= FIT.laterWord;
 }
 
+function gradeOf(fit) {
+  if (fit === FIT.whole) return 3;
+  if (fit >= FIT.laterStart) return 2;
+  return fit >= FIT.inside ? 1 : 0;
+}
+
+// A mold sold in many plastics is a popular one, so `de` means Destroyer before Defy. A finished
+// word keeps its family in order: FD1, FD2, FD3.
+const fameOf = (mold, fit) => (fit === FIT.firstWord ? 0 : mold.plastics.length);
+
 const byMerit = (a, b) => a.strays - b.strays
-  || b.fit - a.fit
+  || b.grade - a.grade
+  || (a.mask !== b.mask && sizeOf(b.mask) - sizeOf(a.mask))
   || (a.own !== b.own && sizeOf(b.own) - sizeOf(a.own))
-  // More words of the name, then later ones: a player's name comes before the disc's.
-  || (a.mask !== b.mask && (sizeOf(b.mask) - sizeOf(a.mask) || b.mask - a.mask))
+  || b.fit - a.fit
+  // Later words first, since a player's name comes before the disc's: `eagle mcmahon md3`.
+  || b.mask - a.mask
+  || b.fame - a.fame
   || a.length - b.length
   || a.place - b.place;
 
@@ -41,37 +53,42 @@ export function readNames(index, query, { names, brands, plastics }) {
     term.subject.brandIds.forEach((brandId) => addWords(wordsByBrand, brandId, mask));
   });
   // Catalogs miss plastics and players disagree on types, so a wrong one isn't held against a mold.
-  const aside = query.filler | wordsIn(query.traits)
-    | wordsIn(plastics.filter(({ fit }) => fit >= FIT.laterWord && fit !== FIT.start));
+  const spelledOut = plastics.filter((plastic) => !isGuess(plastic) && !isUnfinished(plastic));
+  const aside = union(query.filler, wordsIn(query.traits.concat(spelledOut)));
 
-  return names
-    .map(({ term, mask, fit }) => {
-      const place = term.subject;
+  const readings = names
+    .map(({ term: { subject: place, key: { length } }, mask, fit }) => {
       const mold = index.molds[place];
-      const own = mask | (wordsByBrand.get(mold.brandId) ?? 0) | traitWordsOf(query, mold);
-      const strays = sizeOf(query.all & ~(own | aside));
-      return { place, mask, fit, own, strays, length: term.key.length };
+      const own = union(mask, withTraitWords(wordsByBrand.get(mold.brandId), query, mold));
+      const strays = sizeOf(without(query.needed, union(own, aside)));
+      const fame = fameOf(mold, fit);
+      return { place, mask, own, strays, fit, grade: gradeOf(fit), fame, length };
     })
     .filter((reading) => isCredible(reading, query, aside))
     .sort(byMerit);
+
+  // A weak fit displaces a name typed in full only by accounting for it, as in `halo wriath`.
+  const typedName = readings.find(isWhole)?.mask ?? 0;
+  return readings.filter(({ fit, own }) => fit >= FIT.laterStart || isWithin(typedName, own));
 }
 
 /** The best reading, others of the same words, and any further mold named in full. */
-export function withoutPadding(readings) {
+export function withoutPadding(readings, { filler }) {
   const [best] = readings;
   return readings.filter((reading) => {
     if (reading.strays > best.strays) return false;
-    if (isGuess(reading)) return reading.fit === best.fit;
-    return overlaps(reading.mask, best.mask)
-      || (isWhole(reading) && !isWithin(reading.mask, best.own));
+    const sharesName = overlaps(reading.mask, best.mask);
+    if (isWhole(reading)) return sharesName || !isWithin(reading.mask, best.own);
+    if (isGuess(reading) && reading.fit !== best.fit) return false;
+    return sharesName && isWithin(union(best.mask, without(best.own, filler)), reading.own);
   });
 }
 
 /** Places of the molds whose brand, plastics and traits account for every word, in name order. */
 export function listDescribed(index, query, { brands, plastics }) {
-  const needed = query.all & ~query.filler;
+  const { needed } = query;
   const traitWords = wordsIn(query.traits);
-  if (!isWithin(needed, wordsIn(brands) | wordsIn(plastics) | traitWords)) return [];
+  if (!isWithin(needed, union(wordsIn(brands.concat(plastics)), traitWords))) return [];
 
   const wordsByPlace = new Map();
   const mark = (places, mask) => places?.forEach((place) => addWords(wordsByPlace, place, mask));
@@ -81,7 +98,7 @@ export function listDescribed(index, query, { brands, plastics }) {
   const isTraitsAlone = traitWords !== 0 && isWithin(needed, traitWords);
   return [...(isTraitsAlone ? index.molds : wordsByPlace).keys()]
     .filter((place) => (
-      isWithin(needed, (wordsByPlace.get(place) ?? 0) | traitWordsOf(query, index.molds[place]))
+      isWithin(needed, withTraitWords(wordsByPlace.get(place), query, index.molds[place]))
     ))
     .sort((a, b) => a - b);
 }

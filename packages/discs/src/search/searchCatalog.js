@@ -9,7 +9,9 @@ export const PAGE_SIZE = 50;
 
 const BOUNDS = FLIGHT_KEYS.map((key) => ({ key, minName: `${key}Min`, maxName: `${key}Max` }));
 
-const brandsById = oncePerCatalog(({ brands }) => new Map(brands.map((brand) => [brand.id, brand])));
+const brandsById = oncePerCatalog(({ brands }) => (
+  new Map(brands.map((brand) => [brand.id, brand]))
+));
 
 const rangesOf = (criteria) => BOUNDS
   .filter(({ minName, maxName }) => Number.isFinite(criteria[minName] ?? criteria[maxName]))
@@ -26,7 +28,7 @@ const withinRange = (molds, { key, min, max }) => (
 function matchingText(catalog, { q, mode }) {
   if (!q?.trim()) return moldsByName(catalog);
   const matches = matchMolds(catalog, q);
-  if (mode !== 'brand') return matches;
+  if (!mode || mode === 'name') return matches;
   const matched = new Set(matches);
   return moldsByName(catalog).filter((mold) => matched.has(mold));
 }

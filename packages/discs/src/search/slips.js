@@ -1,18 +1,12 @@
 import { distance } from 'fastest-levenshtein';
+
 import { FIT, addToGroup } from './lexicon.js';
-import { isWithin, maskOf, sizeOf } from './query.js';
+import { differenceBetween, isWithin, letterMaskOf, maskOf, sizeOf } from './masks.js';
 
 const MIN_LENGTH = 3;
 const MIN_LENGTH_OF_PART = 5;
 const MIN_LENGTH_FOR_TWO_SLIPS = 8;
 const MAX_WORDS_IN_NAME = 4;
-
-// One bit for each letter used. A slip changes two at most, which rules out most names cheaply.
-function letterBitsOf(text) {
-  let bits = 0;
-  for (let at = 0; at < text.length; at += 1) bits |= 1 << (text.charCodeAt(at) % 30);
-  return bits;
-}
 
 const sortedLetters = (text) => [...text].sort().join('');
 
@@ -31,7 +25,7 @@ const lastEnd = (text, length) => -(text.charCodeAt(text.length - 1) * 256 + len
 export function fileByEnds(terms) {
   const byEnd = new Map();
   for (const term of terms) {
-    const entry = { term, letterBits: letterBitsOf(term.key) };
+    const entry = { term, letters: letterMaskOf(term.key) };
     addToGroup(byEnd, firstEnd(term.key, term.key.length), entry);
     addToGroup(byEnd, lastEnd(term.key, term.key.length), entry);
   }
@@ -39,10 +33,11 @@ export function fileByEnds(terms) {
 }
 
 function termsNear({ byEnd }, text, maxSlips) {
-  const bits = letterBitsOf(text);
+  const typedLetters = letterMaskOf(text);
   const candidates = new Set();
-  const consider = ({ term, letterBits }) => {
-    if (sizeOf(bits ^ letterBits) <= 2 * maxSlips) candidates.add(term);
+  // A slip changes two of the letters used at most, which rules out most names cheaply.
+  const consider = ({ term, letters }) => {
+    if (differenceBetween(typedLetters, letters) <= 2 * maxSlips) candidates.add(term);
   };
   for (let length = text.length - maxSlips; length <= text.length + maxSlips; length += 1) {
     byEnd.get(firstEnd(text, length))?.forEach(consider);

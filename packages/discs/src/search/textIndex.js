@@ -52,13 +52,18 @@ export const textIndexOf = oncePerCatalog((catalog) => {
     nicknamesOf(words).forEach((nickname) => addToGroup(nicknames, nickname, brandTerms.at(-1)));
   }
 
+  const nameTerms = molds.map(({ name }, place) => termOf(wordsOf(name), place));
+  const plasticTerms = plasticLinesOf(molds, catalog.plastics)
+    .map((line) => termOf(wordsOf(line.name), line));
+  const keys = nameTerms.concat(brandTerms, plasticTerms).map(({ key }) => key);
+
   return {
     molds,
     placesByBrand,
     nicknames,
-    names: lexiconOf(molds.map(({ name }, place) => termOf(wordsOf(name), place)), { inside: true }),
+    knownWords: new Set(keys),
+    names: lexiconOf(nameTerms, { inside: true }),
     brands: lexiconOf(brandTerms),
-    plastics: lexiconOf(plasticLinesOf(molds, catalog.plastics)
-      .map((line) => termOf(wordsOf(line.name), line))),
+    plastics: lexiconOf(plasticTerms),
   };
 });
