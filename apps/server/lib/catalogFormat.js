@@ -15,13 +15,18 @@ const TYPE_SYNONYMS = {
   distance: ['distance driver', 'max distance', 'max distance driver'],
 };
 
+const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+const WORDS_FOR_NOTHING = /^(#?n\/?a|none|null|unknown|tbd|[\p{Pd}?]+)$/iu;
+
 const filled = z.string().min(1, { error: 'is empty', abort: true });
+const maybeEmpty = z.string().overwrite((text) => text.replace(WORDS_FOR_NOTHING, ''));
 
 // Spreadsheets curl apostrophes and lengthen hyphens as they are typed.
 const name = (maxLength) => filled
   .overwrite((text) => text.replace(/[‘’]/g, "'").replace(/\p{Pd}/gu, '-'))
   .max(maxLength, `is longer than ${maxLength} characters`)
-  .regex(/^[^\p{Cc}\uFFFD]*$/u, 'holds a damaged character; type it again');
+  .regex(/^[^\p{Cc}\uFFFD]*$/u, 'holds a damaged character; type it again')
+  .refine((text) => !SPREADSHEET_ERROR.test(text), "is a spreadsheet's error, not a name");
 
 function choice(values, synonyms = {}) {
   const byLabel = new Map(values.flatMap((value) => (
@@ -39,13 +44,13 @@ const flightNumber = ({ min, max }) => filled.transform(parseDecimal).pipe(
 );
 
 // "400" is a real plastic, but a lone digit is the tail of a flight number such as 1,5.
-const plasticList = z.string()
+const plasticList = maybeEmpty
   .refine((text) => !/^\d$/.test(text), 'looks like part of a number; put quotes around a decimal comma')
   .refine((text) => !/[,;]/.test(text), 'must be joined by "|"')
   .transform((text) => text.split('|').map((plastic) => plastic.trim()).filter(Boolean))
   .pipe(z.array(name(30)));
 
-const optionalDate = z.string().transform((text, context) => {
+const optionalDate = maybeEmpty.transform((text, context) => {
   if (!text) return null;
   const dates = possibleDates(text);
   if (dates.length === 0) context.addIssue('is not a full date; write it like 2024-03-25');

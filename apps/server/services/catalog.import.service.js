@@ -1,7 +1,8 @@
 import { inTransaction } from '../lib/database.js';
 import { OperatorError } from '../lib/errors.js';
 import { selectVersion } from './catalog.read.service.js';
-import { findConflicts, loadMatcher } from './import.match.service.js';
+import { findConflicts } from './import.check.service.js';
+import { loadMatcher } from './import.match.service.js';
 import { readCatalogFolder } from './import.read.service.js';
 import { writeBrands, writeMolds, writePlastics } from './import.write.service.js';
 

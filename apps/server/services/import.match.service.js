@@ -30,38 +30,10 @@ export async function loadMatcher(client, rows) {
   }
 
   return {
+    stored,
     keyOf,
     find: finderOver(stored),
     findRenamed: finderOver(former),
     brandOf: ({ brandId }) => byId.get(`brands/${brandId}`),
   };
-}
-
-function renamesIn(row, { find, findRenamed, brandOf }) {
-  const brand = find('brands', row.brand);
-  const mentions = [
-    ['brands', row.brand],
-    [row.table, row.name, brand],
-    ...(row.plastics ?? []).map((plastic) => ['plastics', plastic, brand]),
-  ];
-  return mentions.flatMap(([table, name, owner]) => {
-    const now = !find(table, name, owner) && findRenamed(table, name, owner);
-    if (!now) return [];
-    const change = owner && now.brandId !== owner.id
-      ? `moved to ${brandOf(now).name} as "${now.name}"`
-      : `renamed to "${now.name}"`;
-    return `"${name}" has since been ${change} in the database; update the file, or add it in SQL if it is another one`;
-  });
-}
-
-/** Problems with rows that are each well formed: repeats, and names that the catalog has left. */
-export function findConflicts(rows, matcher) {
-  const firstLines = new Map();
-  return rows.flatMap((row) => {
-    const causes = renamesIn(row, matcher);
-    const key = [row.table, matcher.keyOf(row.brand), matcher.keyOf(row.name)].join('\n');
-    if (firstLines.has(key)) causes.push(`${row.brand} "${row.name}" is already on line ${firstLines.get(key)}`);
-    else firstLines.set(key, row.line);
-    return causes.map((cause) => ({ file: row.file, line: row.line, cause }));
-  });
 }

@@ -57,7 +57,7 @@ export const writePlastics = (client, rows, matcher) => (
   writeBrandRows(client, 'plastics', rows, matcher, ({ family }) => ({ family }))
 );
 
-/** What a file leaves out stays: listed plastics join the stored ones, and no date erases none. */
+/** What a file leaves out stays: its plastics join the stored ones, and a stored date is kept. */
 export const writeMolds = (client, rows, matcher) => (
   writeBrandRows(client, 'molds', rows, matcher, (row, stored, brand) => {
     const listed = row.plastics.map((name) => matcher.find('plastics', name, brand)?.name ?? name);
