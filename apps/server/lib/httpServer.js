@@ -6,9 +6,26 @@ import { OperatorError } from './errors.js';
 
 const CLOSE_DEADLINE_MS = 10_000;
 
+/**
+ * Express swaps the prototype of every request and response, which defeats V8's inline caches for
+ * all code that touches them. Objects made with that prototype from the start need no swap.
+ */
+function messageClassesOf(app) {
+  function subclass(Base, prototype) {
+    class Message extends Base {}
+    Object.setPrototypeOf(Message.prototype, prototype);
+    return Message;
+  }
+  const IncomingMessage = subclass(http.IncomingMessage, app.request);
+  const ServerResponse = subclass(http.ServerResponse, app.response);
+  Object.assign(app, { request: IncomingMessage.prototype, response: ServerResponse.prototype });
+  return { IncomingMessage, ServerResponse };
+}
+
 /** Serves the app. `close()` takes no more connections and resolves when open requests are done. */
 export async function listen(app, { HOST, PORT }) {
   const server = http.createServer({
+    ...messageClassesOf(app),
     requestTimeout: 10_000,
     connectionsCheckingInterval: 1000,
     // Longer than the usual 60 s of a proxy, which would otherwise reuse a closing connection.

@@ -1,8 +1,8 @@
-import compression from 'compression';
 import express from 'express';
 import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 
+import { sendJson } from '../lib/jsonReplies.js';
 import { handleErrors, notFound } from './errors.middleware.js';
 import { logRequests } from './requestLog.middleware.js';
 
@@ -19,6 +19,9 @@ export function withMiddleware(routes, { settings, logger }) {
   // Only the snapshot is worth revalidating, and it brings its own ETag.
   app.disable('etag');
   app.disable('x-powered-by');
+  app.response.json = function compressedJson(value) {
+    return sendJson(this, JSON.stringify(value));
+  };
 
   if (logger.isLevelEnabled('debug')) app.use(logRequests(logger));
   app.use(helmet(), forbidCaching);
@@ -31,7 +34,6 @@ export function withMiddleware(routes, { settings, logger }) {
     // This check's warning quotes the client's address.
     validate: { ip: false },
   }));
-  app.use(compression());
 
   return app.use(routes, notFound, handleErrors(logger));
 }
