@@ -1,6 +1,6 @@
 import { checkEntryDetails } from '../bagRules.js';
 import { isGuess, isUnfinished, isWhole, wordsIn } from './lexicon.js';
-import { isWithin, maskOf, sizeOf, union } from './masks.js';
+import { isWithin, maskOf, sizeOf, union, without } from './masks.js';
 import { spelledMentions, withGuesses } from './mentions.js';
 import { parseQuery } from './query.js';
 import { wordsOf } from './text.js';
@@ -33,18 +33,25 @@ function sharedWordsOf([name = '', ...others]) {
 function plasticOf(index, text, mold) {
   const query = parseQuery(text, index.knownWords);
   const { names, brands, plastics } = withGuesses(index, query, spelledMentions(index, query));
-  const taken = [bestWordsOf(names), bestWordsOf(brands), query.idioms].reduce(union);
-  // `tour` is not Tournament, nor `putter` Putter Line.
+  const taken = union(bestWordsOf(names), bestWordsOf(brands));
+  // `luna putter` is not in Putter Line.
   const vague = [taken, query.filler, wordsIn(query.traits)].reduce(union);
 
   const nameOf = ({ term }) => term.subject.name;
   const isSoldIn = (plastic) => Number(mold.plastics.includes(nameOf(plastic)));
   const byLikelihood = (a, b) => byCoverage(a, b)
-    || a.term.starts.length - b.term.starts.length
+    || a.untyped - b.untyped
+    // The KC Aviar shares a word with its plastic: `kc pro aviar` is in KC Pro, not in Pro.
+    || b.term.starts.length - a.term.starts.length
     || isSoldIn(b) - isSoldIn(a);
   const named = plastics
     .filter((plastic) => !isWithin(plastic.mask, isWhole(plastic) ? taken : vague))
     .filter((plastic) => isLongEnough(plastic, query))
+    .map((plastic) => ({
+      ...plastic,
+      mask: without(plastic.mask, taken),
+      untyped: plastic.term.starts.length - sizeOf(plastic.mask),
+    }))
     .sort(byLikelihood);
   const likeliest = named.filter((plastic) => byLikelihood(named[0], plastic) === 0);
   return sharedWordsOf(likeliest.map(nameOf)) || null;

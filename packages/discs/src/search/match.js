@@ -35,7 +35,8 @@ function answerOf(index, query, mentions) {
   const leading = named.filter((reading) => (isWhole(reading)
     ? reading.strays === 0
     : isComplete(reading) && isClear(reading) && !isBrandToo(reading)));
-  return { places: placesOf(leading).concat(described, placesOf(complete)), strays: 0 };
+  const trailing = complete.filter((reading) => isClear(reading) || !isBrandToo(reading));
+  return { places: placesOf(leading).concat(described, placesOf(trailing)), strays: 0 };
 }
 
 function bestAnswerOf(index, query) {

@@ -1,5 +1,5 @@
 import { FIT, findMentions, isWhole, wordsIn } from './lexicon.js';
-import { isWithin, maskOf, union } from './masks.js';
+import { isWithin, maskOf, overlaps, union } from './masks.js';
 import { guessMentions } from './slips.js';
 
 /** The mold names, brands and plastics that a query spells. */
@@ -10,14 +10,17 @@ export function spelledMentions(index, query) {
     brands.push({ term, mask: maskOf(at), fit: FIT.laterStart });
   }));
 
-  // Max is a mold and so is Mint, but not in `max weight` or `mint discs`.
-  const meansOtherwise = ({ mask }) => isWithin(mask, query.idioms)
-    || wholeBrands.some((brand) => brand.mask !== mask && isWithin(mask, brand.mask));
+  // Mint is a mold, but not in `mint discs`, unless another brand is named too.
+  const isOneBrand = wholeBrands.every(({ mask }) => overlaps(mask, wholeBrands[0].mask));
+  const brandWords = isOneBrand ? wordsIn(wholeBrands) : 0;
+  const isPartOfBrand = (mask) => mask !== brandWords && isWithin(mask, brandWords);
+  const isMeant = ({ mask }) => !isWithin(mask, query.idioms) && !isPartOfBrand(mask);
 
   return {
-    names: findMentions(index.names, query).filter((name) => !meansOtherwise(name)),
+    names: findMentions(index.names, query).filter(isMeant),
     brands,
-    plastics: findMentions(index.plastics, query),
+    plastics: findMentions(index.plastics, query).filter(isMeant)
+      .filter((plastic) => isWhole(plastic) || !isWithin(plastic.mask, query.filler)),
   };
 }
 

@@ -72,15 +72,17 @@ export function readNames(index, query, { names, brands, plastics }) {
   return readings.filter(({ fit, own }) => fit >= FIT.laterStart || isWithin(typedName, own));
 }
 
-/** The best reading, others of the same words, and any further mold named in full. */
+/** The best reading, others that account for the same words, and any other mold named in full. */
 export function withoutPadding(readings, { filler }) {
+  if (readings.length === 0) return [];
   const [best] = readings;
+  const bestWords = union(best.mask, without(best.own, filler));
   return readings.filter((reading) => {
-    if (reading.strays > best.strays) return false;
-    const sharesName = overlaps(reading.mask, best.mask);
-    if (isWhole(reading)) return sharesName || !isWithin(reading.mask, best.own);
-    if (isGuess(reading) && reading.fit !== best.fit) return false;
-    return sharesName && isWithin(union(best.mask, without(best.own, filler)), reading.own);
+    const { mask, own, fit, strays } = reading;
+    if (strays > best.strays || (isGuess(reading) && fit !== best.fit)) return false;
+    return isWhole(reading)
+      ? overlaps(mask, best.mask) || !isWithin(mask, best.own)
+      : isWithin(bestWords, own);
   });
 }
 

@@ -55,3 +55,12 @@ test('a mold newer than the catalog brings its own plastics', () => {
   expect(detailsFromQuery(catalog, 'stardust comet 177', mold))
     .toEqual({ plastic: 'Stardust', weightGrams: 177 });
 });
+
+test.each([
+  ['champion fl', 'FL', 'Champion'],
+  ['kc pro aviar', 'KC Aviar', 'KC Pro'],
+  ['kc aviar', 'KC Aviar', null],
+])('%j, for the %s whose name is in a plastic, fills in %j', (q, name, plastic) => {
+  const mold = moldOf('Innova', [name, 'putter', '2 3 0 2', 'Champion', 'Metal Flake Champion', 'Pro', 'KC Pro']);
+  expect(detailsFromQuery(catalog, q, mold).plastic).toBe(plastic);
+});

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { namesFound } from './fixture.js';
+import { searchCatalog } from '../../src/index.js';
+import { moldOf, namesFound, namesOf } from './fixture.js';
 
 const ROCS = ['Roc', 'Roc+', 'Roc3', 'Classic Roc', 'Croc'];
 const ZONES = ['Zone', 'Zone OS'];
@@ -23,6 +24,7 @@ const RESULTS_BY_KIND = {
     ['lat64 r', ['River']],
     ['dd tr', ['Trespass']],
     ['innova viking', ['Viking']],
+    ['innova discs viking', ['Viking']],
     ['discraft destroyer', ['Destroyer']],
   ],
   'spaces and punctuation': [
@@ -82,6 +84,7 @@ const RESULTS_BY_KIND = {
     ['de', ['Destroyer', 'Defy']],
     ['star de', ['Destroyer']],
     ['innova d', ['Destroyer']],
+    ['classic j', ['Classic Roc', 'Judge']],
     ['zone o', ['Zone OS']],
     ['paul mcbeth lun', ['Luna']],
     ['red', ['Redwood']],
@@ -117,4 +120,14 @@ describe.each(Object.entries(RESULTS_BY_KIND))('%s', (kind, results) => {
   test.each(results)('%j finds %j', (q, names) => {
     expect(namesFound({ q })).toEqual(names);
   });
+});
+
+test.each([
+  ['DGA', ['Midgard', 'midrange', '5 5 0 1']],
+  ['EV-7', ['Magic', 'putter', '2 3 -1 0', 'Evolution']],
+  ['Storm Disc Golf', ['Axe', 'midrange', '4 3 0 1', 'Storm']],
+])('%j lists that brand and not %j', (brand, lookAlike) => {
+  const molds = [moldOf(brand, ['Own', 'putter', '2 3 0 1']), moldOf('Other', lookAlike)];
+  const brands = [brand, 'Other'].map((name) => ({ id: name, name }));
+  expect(namesOf(searchCatalog({ molds, brands, plastics: [] }, { q: brand }).molds)).toEqual(['Own']);
 });
