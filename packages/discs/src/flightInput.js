@@ -1,4 +1,6 @@
-import { FLIGHT_KEYS, FLIGHT_RANGES, FLIGHT_STEP, formatNumber, formatRange } from './flight.js';
+import {
+  FLIGHT_KEYS, FLIGHT_RANGES, FLIGHT_STEP, formatNumber, formatRange, speedBandOf,
+} from './flight.js';
 
 export const STARTING_FLIGHT = { speed: 5, glide: 4, turn: 0, fade: 1 };
 
@@ -45,13 +47,21 @@ export function checkFlightNumber(key, input) {
   return isValid(key, value) ? { value } : { error: refusalOf(key, value) };
 }
 
+const clamp = (key, value) => (
+  Math.min(FLIGHT_RANGES[key].max, Math.max(FLIGHT_RANGES[key].min, value))
+);
+
+/** The type that suits a typed speed, valid or not. */
+export const typeForSpeed = (text) => (
+  speedBandOf({ speed: clamp('speed', parseDecimal(text) ?? STARTING_FLIGHT.speed) }).type
+);
+
 /** Where a − (direction −1) or + (1) button leads. An invalid value goes to the nearest valid. */
 export function stepFlightNumber(key, text, direction) {
-  const { min, max } = FLIGHT_RANGES[key];
   const value = parseDecimal(text);
   if (value === null) return STARTING_FLIGHT[key];
   const next = direction > 0 ? stepBelow(value) + FLIGHT_STEP : stepAbove(value) - FLIGHT_STEP;
-  return Math.min(max, Math.max(min, next));
+  return clamp(key, next);
 }
 
 function splitLabelled(text) {

@@ -4,3 +4,5 @@ export * from './flightInput.js';
 export * from './gaps.js';
 export * from './plastics.js';
 export * from './search/index.js';
+export * from './sortDiscs.js';
+export * from './words.js';
