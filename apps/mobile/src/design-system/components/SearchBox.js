@@ -1,0 +1,37 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../spacing';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import InputBox from './InputBox';
+
+const styles = StyleSheet.create({
+  icon: { justifyContent: 'center', paddingLeft: spacing.inset },
+});
+
+export default function SearchBox({ label, value, onChangeText, ...props }) {
+  const input = useRef(null);
+  const clear = () => {
+    onChangeText('');
+    input.current.focus();
+  };
+
+  return (
+    <InputBox
+      ref={input}
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      selectTextOnFocus
+      start={<View style={styles.icon}><Icon name="search-outline" /></View>}
+      end={value !== '' && (
+        <IconButton icon="close-circle" label="Clear text" size={20} tone="muted" onPress={clear} />
+      )}
+      {...props}
+    />
+  );
+}

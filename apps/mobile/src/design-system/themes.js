@@ -1,0 +1,43 @@
+export const light = {
+  isDark: false,
+  background: '#F6F8F7',
+  surface: '#FFFFFF',
+  border: '#D9E0DD',
+  text: '#14211E',
+  muted: '#55635F',
+  error: '#B3261E',
+  primary: '#0B6B57',
+  onPrimary: '#FFFFFF',
+  soft: '#E1F1EC',
+  warningFill: '#FFF1D0',
+  warning: '#7A4B00',
+  scrim: 'rgba(0, 0, 0, 0.45)',
+  tints: {
+    red: { backgroundColor: '#FCE9E6', color: '#A3301F' },
+    blue: { backgroundColor: '#E3F0FC', color: '#175A9E' },
+    purple: { backgroundColor: '#F0E9FB', color: '#643BA8' },
+    green: { backgroundColor: '#E4F4E4', color: '#23692B' },
+  },
+};
+
+export const dark = {
+  isDark: true,
+  background: '#0F1514',
+  surface: '#1A2321',
+  border: '#31403C',
+  text: '#EDF3F1',
+  muted: '#A3B2AE',
+  error: '#FFB4AB',
+  primary: '#5FD3B5',
+  onPrimary: '#06251E',
+  soft: '#173A32',
+  warningFill: '#3D2E0C',
+  warning: '#FFD27A',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  tints: {
+    red: { backgroundColor: '#3B201C', color: '#FFB4A8' },
+    blue: { backgroundColor: '#182D42', color: '#A5CFFF' },
+    purple: { backgroundColor: '#2C2340', color: '#D2BBFF' },
+    green: { backgroundColor: '#1B331E', color: '#A6DFAA' },
+  },
+};
