@@ -1,0 +1,85 @@
+import { memo, useDeferredValue, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Card, Icon, Text, Touchable, layout, makeStyles, radius } from '../../design-system';
+import EntryRow from './EntryRow';
+
+const ACTIONS = [
+  { name: 'edit', label: 'Edit', icon: 'create-outline' },
+  { name: 'move', label: 'Move', icon: 'swap-horizontal' },
+  { name: 'delete', label: 'Delete', icon: 'trash-outline' },
+];
+const SPOKEN_ACTIONS = ACTIONS.map(({ name, label }) => ({ name, label }));
+const ACTION_WIDTH = 66;
+
+const useStyles = makeStyles((theme) => ({
+  clip: { borderRadius: radius.card },
+  face: { backgroundColor: theme.surface },
+  actions: { flexDirection: 'row', width: ACTION_WIDTH * ACTIONS.length },
+  edit: { backgroundColor: theme.muted },
+  move: { backgroundColor: theme.primary },
+  delete: { backgroundColor: theme.error },
+}));
+
+function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
+  const styles = useStyles();
+  const swipeable = useRef(null);
+  // Gestures are slow to mount, so the row is painted without them first.
+  const canSwipe = useDeferredValue(true, false);
+  const [isRevealed, setRevealed] = useState(false);
+
+  const renderActions = () => (
+    <View style={styles.actions}>
+      {isRevealed && ACTIONS.map(({ name, label, icon }) => (
+        <Touchable
+          key={name}
+          style={[layout.fill, layout.center, styles[name]]}
+          onPress={() => {
+            swipeable.current.close();
+            onAction(name, disc);
+          }}
+        >
+          <Icon name={icon} tone="onPrimary" />
+          <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={1.4}>{label}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+
+  const row = (
+    <EntryRow
+      // Gesture Handler's Pressable, unlike React Native's, doesn't fire at the end of a swipe.
+      as={canSwipe ? Pressable : undefined}
+      disc={disc}
+      accessibilityActions={SPOKEN_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, disc)}
+      onPress={() => onAction('edit', disc)}
+    />
+  );
+
+  return (
+    <Card padded={false} style={layout.listItem}>
+      {canSwipe ? (
+        <ReanimatedSwipeable
+          ref={swipeable}
+          overshootRight={false}
+          rightThreshold={ACTION_WIDTH}
+          containerStyle={styles.clip}
+          childrenContainerStyle={styles.face}
+          renderRightActions={renderActions}
+          onSwipeableOpenStartDrag={() => {
+            setRevealed(true);
+            onSwipeOpen(swipeable);
+          }}
+          onSwipeableClose={() => setRevealed(false)}
+        >
+          {row}
+        </ReanimatedSwipeable>
+      ) : row}
+    </Card>
+  );
+}
+
+export default memo(SwipeEntryRow);

@@ -1,0 +1,48 @@
+import { FLIGHT_KEYS, FLIGHT_RANGES, describeFlight, formatNumber } from '@bagwright/discs';
+import { Text, View } from 'react-native';
+
+import { fonts, makeStyles, radius, spacing, typography } from '../../design-system';
+
+const useStyles = makeStyles(({ tints }) => ({
+  speed: tints.red,
+  glide: tints.blue,
+  turn: tints.purple,
+  fade: tints.green,
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
+  tile: {
+    ...typography.heading,
+    minWidth: 47,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radius.tile,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
+  large: { ...typography.display, flexGrow: 1, minWidth: '22%', paddingVertical: spacing.xs },
+  label: { fontFamily: fonts.regular, fontSize: 12 },
+  largeLabel: { fontFamily: fonts.regular, fontSize: 14 },
+}));
+
+export function FlightTile({ flightKey, flight, large }) {
+  const styles = useStyles();
+  const { label } = FLIGHT_RANGES[flightKey];
+  return (
+    <Text style={[styles.tile, styles[flightKey], large && styles.large]}>
+      <Text style={large ? styles.largeLabel : styles.label}>
+        {large ? `${label}\n` : `${label[0]} `}
+      </Text>
+      {formatNumber(flight[flightKey])}
+    </Text>
+  );
+}
+
+export default function FlightTiles({ flight, large }) {
+  const styles = useStyles();
+  return (
+    <View role="img" accessible={large} aria-label={describeFlight(flight)} style={styles.tiles}>
+      {FLIGHT_KEYS.map((key) => (
+        <FlightTile key={key} flightKey={key} flight={flight} large={large} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { Sheet } from '../../design-system';
+import DiscardPage from './DiscardPage';
+
+/** Leaves a form's screen once it is done, and asks first if the player leaves with changes. */
+export default function FormExit({ isChanged, isDone }) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  const stay = () => setHeldAction(null);
+
+  usePreventRemove(isChanged && !isDone, ({ data }) => setHeldAction(data.action));
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  return heldAction && (
+    <Sheet onClose={stay}>
+      <DiscardPage onKeep={stay} onDiscard={() => navigation.dispatch(heldAction)} />
+    </Sheet>
+  );
+}

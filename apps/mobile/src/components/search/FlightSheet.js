@@ -1,0 +1,62 @@
+import { FLIGHT_KEYS, FLIGHT_RANGES, FLIGHT_STEP, formatNumber, formatRange } from '@bagwright/discs';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { RangeSliders, Sheet, SheetPage, SwitchRow, Text, layout } from '../../design-system';
+import { selectFilters } from '../../store/search/searchSelectors';
+import { filtersChanged, rangeChanged } from '../../store/search/searchSlice';
+import FilterSheetFooter from './FilterSheetFooter';
+
+function FlightRange({ flightKey: key }) {
+  const dispatch = useDispatch();
+  const { label, min, max } = FLIGHT_RANGES[key];
+  const moved = useSelector((state) => selectFilters(state).ranges[key]);
+  return (
+    <View>
+      <View style={layout.row}>
+        <Text variant="label" style={layout.fill}>{label}</Text>
+        <Text variant="label" tone={moved ? 'primary' : 'muted'}>
+          {formatRange(key, ...(moved ?? []))}
+        </Text>
+      </View>
+      <RangeSliders
+        name={key}
+        min={min}
+        max={max}
+        step={FLIGHT_STEP}
+        range={moved ?? [min, max]}
+        format={formatNumber}
+        onChange={(range) => dispatch(rangeChanged({ key, range }))}
+      />
+    </View>
+  );
+}
+
+function SimilarSwitch() {
+  const dispatch = useDispatch();
+  const similar = useSelector((state) => selectFilters(state).similar);
+  const hasMoved = useSelector((state) => Object.keys(selectFilters(state).ranges).length > 0);
+  return (
+    <SwitchRow
+      label="Similar to criteria"
+      description={hasMoved ? 'The 10 closest to your ranges’ middles.' : 'Move a slider first.'}
+      disabled={!hasMoved}
+      value={similar}
+      onValueChange={(value) => dispatch(filtersChanged({ similar: value }))}
+    />
+  );
+}
+
+export default function FlightSheet({ onClose }) {
+  return (
+    <Sheet onClose={onClose}>
+      <SheetPage
+        title="Flight numbers"
+        footer={<FilterSheetFooter cleared={{ ranges: {}, similar: false }} onDone={onClose} />}
+      >
+        {FLIGHT_KEYS.map((key) => <FlightRange key={key} flightKey={key} />)}
+        <SimilarSwitch />
+      </SheetPage>
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import BackHeader from '../../components/app/BackHeader';
+import CompareTable from '../../components/discs/CompareTable';
+import { Button, EmptyState, Screen, ScreenScroll, spacing } from '../../design-system';
+import { selectComparedMolds, toggleCompared } from '../../store/compareSlice';
+
+const styles = StyleSheet.create({ content: { padding: 6, paddingVertical: spacing.sm } });
+
+export default function CompareScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const molds = useSelector(selectComparedMolds);
+
+  return (
+    <Screen>
+      <BackHeader title="Compare" />
+      <ScreenScroll contentContainerStyle={styles.content}>
+        {molds.length > 0 ? (
+          <CompareTable molds={molds} onRemove={(mold) => dispatch(toggleCompared(mold.id))} />
+        ) : (
+          <EmptyState
+            icon="git-compare-outline"
+            title="Nothing to compare"
+            message="Open a disc and tap Compare to put it here."
+          >
+            <Button label="Find discs" onPress={() => navigation.popTo('Home', { screen: 'Search' })} />
+          </EmptyState>
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}
