@@ -10,11 +10,17 @@ const CHECK_INTERVAL_MS = 500;
 
 const gzip = promisify(zlib.gzip);
 
+async function readSnapshotJson(pool) {
+  const { version, catalog } = await readCatalog(pool);
+  return Buffer.from(JSON.stringify({ version, ...catalog }));
+}
+
 /** Does once for a version all the work that its requests can share. */
 async function loadEdition(pool, logger) {
-  const { version, catalog } = await readCatalog(pool);
+  const json = await readSnapshotJson(pool);
+  // Parsed from the very bytes that phones download, molds are also quicker to scan than pg's rows.
+  const { version, ...catalog } = JSON.parse(json);
   prepareSearch(catalog);
-  const json = Buffer.from(JSON.stringify({ version, ...catalog }));
   const etag = `W/"${createHash('sha256').update(json).digest('base64url')}"`;
   const snapshot = { json, gzipped: await gzip(json), etag };
   logger.info({ version, molds: catalog.molds.length, brands: catalog.brands.length }, 'catalog loaded');
