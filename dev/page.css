@@ -1,4 +1,4 @@
-:root { color-scheme: light dark; }
+:root { color-scheme: light dark; overscroll-behavior: none; }
 html, body, #root { height: 100%; }
 #root { display: flex; }
 

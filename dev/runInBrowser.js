@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, InteractionManager } from 'react-native';
 
 import App from '../apps/mobile/App.js';
 import bold from '../apps/mobile/assets/fonts/SourceSans3-Bold.ttf';
@@ -19,6 +19,8 @@ export default function runInBrowser({ catalog, storageName }) {
     document.fonts.add(face);
     face.load();
   }
+  // Without a deadline, lists wait for idle callbacks, which Chromium can withhold after a touch.
+  InteractionManager.setDeadline(16);
   AppRegistry.registerComponent('Bagwright', () => App);
   AppRegistry.runApplication('Bagwright', {
     rootTag: document.getElementById('root'),

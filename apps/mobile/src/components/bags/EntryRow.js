@@ -17,7 +17,7 @@ export default function EntryRow({ disc, note, ...props }) {
   return (
     <Touchable
       testID="entry-row"
-      accessibilityLabel={spokenDiscOf(disc, ...tags, details, note)}
+      aria-label={spokenDiscOf(disc, ...tags, details, note)}
       style={[layout.row, styles.row]}
       {...props}
     >

@@ -1,6 +1,5 @@
 import { memo, useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Card, Icon, Text, Touchable, layout, makeStyles, radius } from '../../design-system';
@@ -26,6 +25,8 @@ const useStyles = makeStyles((theme) => ({
 function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
   const styles = useStyles();
   const swipeable = useRef(null);
+  // The end of a swipe can also arrive as a press.
+  const isSwiped = useRef(false);
   // Gestures are slow to mount, so the row is painted without them first.
   const canSwipe = useDeferredValue(true, false);
   const [isRevealed, setRevealed] = useState(false);
@@ -50,12 +51,10 @@ function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
 
   const row = (
     <EntryRow
-      // Gesture Handler's Pressable, unlike React Native's, doesn't fire at the end of a swipe.
-      as={canSwipe ? Pressable : undefined}
       disc={disc}
       accessibilityActions={SPOKEN_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, disc)}
-      onPress={() => onAction('edit', disc)}
+      onPress={() => !isSwiped.current && onAction('edit', disc)}
     />
   );
 
@@ -70,10 +69,12 @@ function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
           childrenContainerStyle={styles.face}
           renderRightActions={renderActions}
           onSwipeableOpenStartDrag={() => {
+            isSwiped.current = true;
             setRevealed(true);
             onSwipeOpen(swipeable);
           }}
-          onSwipeableClose={() => setRevealed(false)}
+          onSwipeableWillClose={() => { isSwiped.current = false; }}
+          onSwipeableClose={() => setRevealed(isSwiped.current)}
         >
           {row}
         </ReanimatedSwipeable>

@@ -29,7 +29,7 @@ const ROWS = [
       <Cell>{labelOf(stabilityClassOf(mold))}</Cell>
     </>
   )],
-  ['Plastics', (mold) => <Cell>{mold.plastics.join(',\n') || 'None listed'}</Cell>],
+  ['Plastics', (mold) => <Cell>{mold.plastics.join('\n') || 'None listed'}</Cell>],
 ];
 
 function Row({ label, molds, renderCell }) {

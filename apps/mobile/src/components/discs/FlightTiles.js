@@ -28,10 +28,8 @@ export function FlightTile({ flightKey, flight, large }) {
   const { label } = FLIGHT_RANGES[flightKey];
   return (
     <Text style={[styles.tile, styles[flightKey], large && styles.large]}>
-      <Text style={large ? styles.largeLabel : styles.label}>
-        {large ? `${label}\n` : `${label[0]} `}
-      </Text>
-      {formatNumber(flight[flightKey])}
+      <Text style={large ? styles.largeLabel : styles.label}>{large ? label : label[0]}</Text>
+      {(large ? '\n' : ' ') + formatNumber(flight[flightKey])}
     </Text>
   );
 }

@@ -9,9 +9,9 @@ const styles = StyleSheet.create({
 });
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export default function Touchable({ as: Component = Pressable, style, disabled, ...props }) {
+export default function Touchable({ style, disabled, ...props }) {
   return (
-    <Component
+    <Pressable
       role="button"
       disabled={disabled}
       style={({ pressed }) => (

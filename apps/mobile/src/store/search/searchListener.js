@@ -1,5 +1,7 @@
+import { prepareSearch } from '@bagwright/discs';
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
+import { selectSnapshot } from '../catalog/catalogSelectors';
 import { snapshotDownloaded } from '../catalog/catalogSlice';
 import { reportUsage } from '../settingsSlice';
 import { runSearch } from './runSearch';
@@ -7,6 +9,7 @@ import { hasFilters, selectCriteria, selectSearchStatus } from './searchSelector
 import { gapChosen, rangeChanged, textChanged } from './searchSlice';
 
 const DEBOUNCE_MS = 300;
+const INDEX_AFTER_MS = 500;
 const comesInBursts = isAnyOf(textChanged, rangeChanged);
 
 const queryOf = (state) => JSON.stringify(selectCriteria(state));
@@ -32,6 +35,15 @@ export default function createSearchListener() {
     actionCreator: snapshotDownloaded,
     effect(action, { dispatch, getState }) {
       if (selectSearchStatus(getState()) === 'unavailable') dispatch(runSearch());
+    },
+  });
+
+  // After the first rows are drawn, and before the player has typed anything that needs it.
+  startListening({
+    predicate: (action, state, before) => selectSnapshot(state) !== selectSnapshot(before),
+    async effect(action, { delay, getState }) {
+      await delay(INDEX_AFTER_MS);
+      prepareSearch(selectSnapshot(getState()));
     },
   });
 
