@@ -1,4 +1,5 @@
-import { isWithin, maskOf, overlaps, union, without } from './masks.js';
+import { addToGroup } from './collections.js';
+import { isWithin, letterMaskOf, maskOf, overlaps, union, without } from './masks.js';
 
 /** How well typed words fit a name, worst first. The examples are for `roc`. */
 export const FIT = {
@@ -21,20 +22,11 @@ export const wordsIn = (mentions) => mentions.reduce((all, { mask }) => union(al
 // Anything shorter is only looked for where a word starts.
 const PIECE_LENGTH = 3;
 
-export function addToGroup(groups, key, item) {
-  const group = groups.get(key);
-  if (!group) groups.set(key, [item]);
-  else if (group[group.length - 1] !== item) group.push(item);
-}
-
 /** A name, spaces removed, with the offsets at which its words start and what it stands for. */
 export function termOf(words, subject) {
-  const term = { key: '', starts: [], subject };
-  for (const word of words) {
-    term.starts.push(term.key.length);
-    term.key += word;
-  }
-  return term;
+  const key = words.join('');
+  const starts = words.map((_, at) => (at === 0 ? 0 : words.slice(0, at).join('').length));
+  return { key, starts, letters: letterMaskOf(key), subject };
 }
 
 /** Files terms under the first letters of each word and, with `inside`, under any three. */

@@ -48,9 +48,9 @@ function bestAnswerOf(index, query) {
   return guessed.strays < literal.strays ? guessed : literal;
 }
 
-/** The molds that `text` asks for, best first. */
-export function matchMolds(catalog, text) {
+/** The places of the molds that `text` asks for, best first. */
+export function matchText(catalog, text) {
   const index = textIndexOf(catalog);
   const { places } = bestAnswerOf(index, parseQuery(text, index.knownWords));
-  return [...new Set(places)].map((place) => index.molds[place]);
+  return [...new Set(places)];
 }

@@ -1,5 +1,6 @@
 import { FIT, isGuess, isUnfinished, isWhole, wordsIn } from './lexicon.js';
 import { isWithin, maskOf, overlaps, sizeOf, union, without } from './masks.js';
+import { inNameOrder } from './table.js';
 
 const MIN_LENGTH_OF_LONE_GUESS = 5;
 
@@ -98,9 +99,8 @@ export function listDescribed(index, query, { brands, plastics }) {
   plastics.forEach(({ term, mask }) => mark(term.subject.places, mask));
 
   const isTraitsAlone = traitWords !== 0 && isWithin(needed, traitWords);
-  return [...(isTraitsAlone ? index.molds : wordsByPlace).keys()]
-    .filter((place) => (
-      isWithin(needed, withTraitWords(wordsByPlace.get(place), query, index.molds[place]))
-    ))
-    .sort((a, b) => a - b);
+  const candidates = [...(isTraitsAlone ? index.molds : wordsByPlace).keys()];
+  return inNameOrder(candidates.filter((place) => (
+    isWithin(needed, withTraitWords(wordsByPlace.get(place), query, index.molds[place]))
+  )));
 }

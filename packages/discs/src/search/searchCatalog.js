@@ -1,17 +1,13 @@
-import { FLIGHT_KEYS, FLIGHT_RANGES, stabilityClassOf } from '../flight.js';
-import { matchMolds } from './match.js';
-import { moldsByName, oncePerCatalog } from './order.js';
-import { closestMolds } from './similar.js';
+import { FLIGHT_KEYS, FLIGHT_RANGES } from '../flight.js';
+import { matchText } from './match.js';
+import { closestPlaces } from './similar.js';
+import { inNameOrder, tableOf } from './table.js';
 import { textIndexOf } from './textIndex.js';
 
 export const SEARCH_MODES = ['name', 'brand', 'similar'];
 export const PAGE_SIZE = 50;
 
 const BOUNDS = FLIGHT_KEYS.map((key) => ({ key, minName: `${key}Min`, maxName: `${key}Max` }));
-
-const brandsById = oncePerCatalog(({ brands }) => (
-  new Map(brands.map((brand) => [brand.id, brand]))
-));
 
 const rangesOf = (criteria) => BOUNDS
   .filter(({ minName, maxName }) => Number.isFinite(criteria[minName] ?? criteria[maxName]))
@@ -21,42 +17,45 @@ const midpointsOf = (ranges) => Object.fromEntries(ranges.map(({ key, min, max }
   [key, ((min ?? FLIGHT_RANGES[key].min) + (max ?? FLIGHT_RANGES[key].max)) / 2]
 )));
 
-const withinRange = (molds, { key, min, max }) => (
-  molds.filter((mold) => mold[key] >= (min ?? -Infinity) && mold[key] <= (max ?? Infinity))
-);
-
-function matchingText(catalog, { q, mode }) {
-  if (!q?.trim()) return moldsByName(catalog);
-  const matches = matchMolds(catalog, q);
-  if (!mode || mode === 'name') return matches;
-  const matched = new Set(matches);
-  return moldsByName(catalog).filter((mold) => matched.has(mold));
+/** The places that the text and the chosen brands leave, in the order of the mode. */
+function candidatesOf(catalog, { q, brandIds, mode }) {
+  const { molds, places, placesByBrand } = tableOf(catalog);
+  const chosen = new Set(brandIds);
+  if (q?.trim()) {
+    const matches = matchText(catalog, q)
+      .filter((place) => chosen.size === 0 || chosen.has(molds[place].brandId));
+    return (mode ?? 'name') === 'name' ? matches : inNameOrder(matches);
+  }
+  if (chosen.size === 0) return places;
+  return inNameOrder([...chosen].flatMap((brandId) => placesByBrand.get(brandId) ?? []));
 }
 
-function findMolds(catalog, criteria) {
-  const { brandIds, type, stability, mode } = criteria;
-  let molds = matchingText(catalog, criteria);
-  if (brandIds?.length > 0) {
-    const chosen = new Set(brandIds);
-    molds = molds.filter((mold) => chosen.has(mold.brandId));
+function findPlaces(catalog, criteria) {
+  const table = tableOf(catalog);
+  let places = candidatesOf(catalog, criteria);
+  for (const key of ['type', 'stability']) {
+    const [column, wanted] = [table.columns[key], criteria[key]];
+    if (wanted) places = places.filter((place) => column[place] === wanted);
   }
-  if (type) molds = molds.filter((mold) => mold.type === type);
-  if (stability) molds = molds.filter((mold) => stabilityClassOf(mold) === stability);
 
   const ranges = rangesOf(criteria);
-  return mode === 'similar'
-    ? closestMolds(catalog, molds, midpointsOf(ranges))
-    : ranges.reduce(withinRange, molds);
+  if (criteria.mode === 'similar') return closestPlaces(table, places, midpointsOf(ranges));
+  for (const { key, min, max } of ranges) {
+    const [column, low, high] = [table.columns[key], min ?? -Infinity, max ?? Infinity];
+    places = places.filter((place) => column[place] >= low && column[place] <= high);
+  }
+  return places;
 }
 
 /** One page of the molds that meet `criteria`, which are the parameters of `GET /search`. */
 export function searchCatalog(catalog, criteria = {}) {
-  const found = findMolds(catalog, criteria);
+  const table = tableOf(catalog);
+  const found = findPlaces(catalog, criteria);
   const offset = criteria.offset ?? 0;
-  const molds = found.slice(offset, offset + (criteria.limit ?? PAGE_SIZE));
-  const known = brandsById(catalog);
-  const brands = [...new Set(molds.map((mold) => known.get(mold.brandId)))].filter(Boolean);
-  return { total: found.length, molds, brands };
+  const molds = found.slice(offset, offset + (criteria.limit ?? PAGE_SIZE))
+    .map((place) => table.molds[place]);
+  const brands = new Set(molds.map(({ brandId }) => table.brandsById.get(brandId)));
+  return { total: found.length, molds, brands: [...brands].filter(Boolean) };
 }
 
 /** Builds the text index now, so that the first typed query doesn't wait for it. */

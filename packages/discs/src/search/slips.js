@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
-import { FIT, addToGroup } from './lexicon.js';
+import { addToGroup } from './collections.js';
+import { FIT } from './lexicon.js';
 import { differenceBetween, isWithin, letterMaskOf, maskOf, sizeOf } from './masks.js';
 
 const MIN_LENGTH = 3;
@@ -25,9 +26,8 @@ const lastEnd = (text, length) => -(text.charCodeAt(text.length - 1) * 256 + len
 export function fileByEnds(terms) {
   const byEnd = new Map();
   for (const term of terms) {
-    const entry = { term, letters: letterMaskOf(term.key) };
-    addToGroup(byEnd, firstEnd(term.key, term.key.length), entry);
-    addToGroup(byEnd, lastEnd(term.key, term.key.length), entry);
+    addToGroup(byEnd, firstEnd(term.key, term.key.length), term);
+    addToGroup(byEnd, lastEnd(term.key, term.key.length), term);
   }
   return byEnd;
 }
@@ -36,8 +36,8 @@ function termsNear({ byEnd }, text, maxSlips) {
   const typedLetters = letterMaskOf(text);
   const candidates = new Set();
   // A slip changes two of the letters used at most, which rules out most names cheaply.
-  const consider = ({ term, letters }) => {
-    if (differenceBetween(typedLetters, letters) <= 2 * maxSlips) candidates.add(term);
+  const consider = (term) => {
+    if (differenceBetween(typedLetters, term.letters) <= 2 * maxSlips) candidates.add(term);
   };
   for (let length = text.length - maxSlips; length <= text.length + maxSlips; length += 1) {
     byEnd.get(firstEnd(text, length))?.forEach(consider);

@@ -1,6 +1,7 @@
-import { addToGroup, fileByPiece, termOf } from './lexicon.js';
-import { moldsByName, oncePerCatalog } from './order.js';
+import { addToGroup, oncePerCatalog } from './collections.js';
+import { fileByPiece, termOf } from './lexicon.js';
 import { fileByEnds } from './slips.js';
+import { tableOf } from './table.js';
 import { wordsOf } from './text.js';
 
 const TRADE_WORDS = new Set(['disc', 'discs', 'golf', 'supply', 'sports', 'athletics']);
@@ -38,11 +39,9 @@ function plasticLinesOf(molds, plastics) {
   return [...lines.values()];
 }
 
-/** The catalog's names, ready to be looked up. A mold is known by its place in name order. */
+/** The catalog's names, ready to be looked up. */
 export const textIndexOf = oncePerCatalog((catalog) => {
-  const molds = moldsByName(catalog);
-  const placesByBrand = new Map();
-  molds.forEach((mold, place) => addToGroup(placesByBrand, mold.brandId, place));
+  const { molds, placesByBrand } = tableOf(catalog);
 
   const brandTerms = [];
   const nicknames = new Map();
