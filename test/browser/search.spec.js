@@ -22,6 +22,15 @@ test('the sheet creates a first bag in place, and asks before dropping what was 
   await expect(player.entries()).toHaveText([/^Envy.*<b>ace<\/b> disc/]);
 });
 
+test('the focused field and Save stay in sight when a keyboard takes half the screen', async ({ page, player }) => {
+  await player.launch({ Tournament: [] });
+  await player.addMold('Axiom Envy');
+  await player.field('Notes').tap();
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(player.field('Notes')).toBeInViewport({ ratio: 1 });
+  await expect(player.button('Save to Tournament')).toBeInViewport({ ratio: 1 });
+});
+
 test('a bag leads to Search with itself preselected', async ({ player }) => {
   await player.launch({ Tournament: [], Woods: [] });
   await player.openBag('Woods');

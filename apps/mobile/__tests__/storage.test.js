@@ -133,6 +133,23 @@ test('a failed write is reported, keeps the old bags, and goes out with the next
   expect(storedNames(phone).slice(2)).toEqual(['Glow', 'Travel']);
 });
 
+test('a slow write is reported, and cannot land on top of a later one', async () => {
+  const phone = createPhone();
+  const store = await launchStore(phone);
+  const write = phone.storage.setItem.getMockImplementation();
+  phone.storage.setItem.mockImplementationOnce((...call) => (
+    new Promise((resolve) => { setTimeout(() => resolve(write(...call)), 9000); })
+  ));
+  store.dispatch(createBagAction('Glow'));
+  await pass(5000);
+  expect(store.getState().storageStatus.unsaved).toBe(true);
+
+  store.dispatch(createBagAction('Travel'));
+  await pass(5000);
+  expect(store.getState().storageStatus.unsaved).toBe(false);
+  expect(storedNames(phone)).toEqual(['Glow', 'Travel']);
+});
+
 test('a save reaches storage before any timer runs, and a launch rewrites nothing', async () => {
   const phone = createPhone();
   await launchStore(phone);

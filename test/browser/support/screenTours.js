@@ -24,7 +24,7 @@ const BAGS = {
 
 /** Between them, these walks reach every screen and state. Each calls `look(name)` at each stop. */
 export default {
-  'first launch': async function ({ player, look }) {
+  async firstLaunch({ player, look }) {
     await player.goOffline();
     await player.launch();
     await look('first-download', player.button('Retry'));
@@ -115,7 +115,7 @@ export default {
     await look('not-saved', player.button('Retry'));
   },
 
-  'long names': async function ({ player, look }) {
+  async longNames({ player, look }) {
     await player.launch(BAGS);
     await player.openBag(LONG_BAG);
     await look('long-bag');
@@ -132,7 +132,7 @@ export default {
     await look('replacement');
   },
 
-  'custom discs and gaps': async function ({ player, look }) {
+  async customDiscsAndGaps({ player, look }) {
     await player.launch(BAGS);
     await player.openTab('Gap Report');
     await player.choose('Tournament');

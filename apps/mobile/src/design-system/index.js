@@ -11,6 +11,7 @@ export { default as Field } from './components/Field';
 export { default as Icon } from './components/Icon';
 export { default as IconButton } from './components/IconButton';
 export { default as RangeSliders } from './components/RangeSliders';
+export { default as ScreenScroll } from './components/ScreenScroll';
 export { default as SearchBox } from './components/SearchBox';
 export { default as Spinner } from './components/Spinner';
 export { default as SwitchRow } from './components/SwitchRow';

@@ -59,7 +59,7 @@ export default function StorageGate({ children }) {
         <Sheet onClose={close}>
           <ConfirmPage
             title="Start with no bags?"
-            message="A copy of the old data stays on this phone, but the app will no longer show it."
+            message="A copy of the old data stays on this phone, but the app will no longer show it. Usage statistics go back to on; you can change that in About."
             confirmLabel="Keep a copy and start afresh"
             onCancel={close}
             onConfirm={() => {

@@ -1,14 +1,15 @@
-import { memo, useCallback } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useDispatch } from 'react-redux';
 
 import { Card, Icon, IconButton, TOUCH_TARGET, Text, layout, spacing } from '../../design-system';
-import { nudgeEntry } from '../../store/bags/bagThunks';
-import { bagReordered } from '../../store/bags/inventorySlice';
+import { shiftEntry } from '../../store/bags/bagThunks';
 import { brandAndTypeOf, entryDetailsOf } from '../discs/discWords';
 import Swatch from './Swatch';
+
+const SCREENFUL = 12;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -24,7 +25,7 @@ const ReorderRow = memo(({ disc }) => {
       size={20}
       tone="muted"
       label={`Move ${disc.name} ${way}`}
-      onPress={() => dispatch(nudgeEntry(disc, places))}
+      onPress={() => dispatch(shiftEntry(disc, places))}
     />
   );
 
@@ -50,21 +51,21 @@ const ReorderRow = memo(({ disc }) => {
 
 const renderRow = ({ item }) => <ReorderRow disc={item} />;
 
-// The grid mounts every row, which is why it is used only while reordering.
-export default function ReorderList({ bagId, discs }) {
+// The grid mounts every row, so it is used only while reordering and starts with one screenful.
+export default function ReorderList({ discs }) {
   const dispatch = useDispatch();
   const scrollView = useAnimatedRef();
-  const onDragEnd = useCallback(({ data, fromIndex, toIndex }) => {
-    if (fromIndex === toIndex) return;
-    dispatch(bagReordered({ id: bagId, entryIds: data.map((disc) => disc.id) }));
-  }, [dispatch, bagId]);
+  const isWhole = useDeferredValue(true, false);
+  const onDragEnd = ({ data, fromIndex, toIndex }) => {
+    dispatch(shiftEntry(data[toIndex], toIndex - fromIndex));
+  };
 
   return (
     <Animated.ScrollView ref={scrollView} contentContainerStyle={layout.list}>
       <Sortable.Grid
         columns={1}
         customHandle
-        data={discs}
+        data={isWhole ? discs : discs.slice(0, SCREENFUL)}
         renderItem={renderRow}
         rowGap={6}
         overDrag="vertical"

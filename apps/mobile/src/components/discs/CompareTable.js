@@ -1,22 +1,25 @@
 import {
   FLIGHT_KEYS, FLIGHT_RANGES, formatNumber, fullNameOf, labelOf, stabilityClassOf, stabilityOf,
 } from '@bagwright/discs';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import { Card, IconButton, Text, layout, makeStyles, spacing } from '../../design-system';
 import { FlightTile } from './FlightTiles';
 
+const MARGIN = 6;
+// Four of these fit a small phone. With larger text they grow, and the table scrolls sideways.
+const MIN_COLUMN = 87;
+
 const useStyles = makeStyles((theme) => ({
+  table: { margin: MARGIN },
   section: { padding: spacing.xs, paddingBottom: spacing.sm, gap: 2 },
   divided: { borderTopWidth: 1, borderColor: theme.border },
   label: { paddingLeft: spacing.xs },
   cells: { flexDirection: 'row', gap: 2 },
 }));
 
-// Four columns leave no room for very large text.
-const Cell = (props) => (
-  <Text variant="caption" maxFontSizeMultiplier={1.2} style={layout.centerText} {...props} />
-);
+const Cell = (props) => <Text variant="caption" style={layout.centerText} {...props} />;
 
 const ROWS = [
   ['Brand', (mold) => <Cell>{mold.brand}</Cell>],
@@ -45,6 +48,11 @@ function Row({ label, molds, renderCell }) {
 }
 
 export default function CompareTable({ molds, onRemove }) {
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const minWidth = molds.length * MIN_COLUMN * screen.fontScale;
+  const [room, setRoom] = useState(screen.width);
+
   const renderName = (mold) => (
     <>
       <IconButton
@@ -58,11 +66,13 @@ export default function CompareTable({ molds, onRemove }) {
   );
 
   return (
-    <Card padded={false}>
-      <Row molds={molds} renderCell={renderName} />
-      {ROWS.map(([label, renderCell]) => (
-        <Row key={label} label={label} molds={molds} renderCell={renderCell} />
-      ))}
-    </Card>
+    <ScrollView horizontal onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <Card padded={false} style={[styles.table, { minWidth, width: room - 2 * MARGIN }]}>
+        <Row molds={molds} renderCell={renderName} />
+        {ROWS.map(([label, renderCell]) => (
+          <Row key={label} label={label} molds={molds} renderCell={renderCell} />
+        ))}
+      </Card>
+    </ScrollView>
   );
 }

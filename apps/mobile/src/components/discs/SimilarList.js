@@ -19,7 +19,8 @@ export default function SimilarList({ flight, excludeId, bagId, onAdd }) {
     [isOpen, snapshot, flight, excludeId],
   );
   const open = useCallback(
-    (mold) => navigation.push('DiscDetail', { moldId: mold.id, bagId }),
+    // A double tap opens one screen.
+    (mold) => navigation.isFocused() && navigation.push('DiscDetail', { moldId: mold.id, bagId }),
     [navigation, bagId],
   );
 

@@ -45,6 +45,7 @@ export default function FlightField({ form, flightKey: key }) {
       hint={formatRange(key)}
       keyboardType={KEYPAD}
       selectTextOnFocus
+      maxFontSizeMultiplier={1.4}
       style={layout.fill}
       inputStyle={styles.input}
       start={stepper('Decrease', 'remove', -1)}

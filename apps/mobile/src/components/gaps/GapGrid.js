@@ -7,7 +7,8 @@ import useCellStyles from './useCellStyles';
 const TONES = { filled: 'primary', gap: 'warning', outside: 'muted' };
 const SPOKEN = { gap: 'gap', outside: 'outside your range' };
 // Three columns and their labels have to fit across a small phone.
-const MAX_SCALE = 1.1;
+const MAX_SCALE = 1.3;
+const SOFT_HYPHEN = '\u00AD';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
@@ -46,10 +47,9 @@ export default function GapGrid({ report, onCellPress }) {
             variant="tag"
             tone="muted"
             maxFontSizeMultiplier={MAX_SCALE}
-            numberOfLines={1}
             style={[layout.fill, layout.centerText]}
           >
-            {labelOf(stability)}
+            {labelOf(stability).replace('stable', `${SOFT_HYPHEN}stable`)}
           </Text>
         ))}
       </View>

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Chip, layout } from '../../design-system';
+import { Chip, ChipStrip, layout } from '../../design-system';
 import { selectChosenBrands, selectFilters } from '../../store/search/searchSelectors';
 import { brandToggled, filtersChanged, rangeChanged } from '../../store/search/searchSlice';
 import { describeRanges } from './filterWords';
@@ -26,7 +26,7 @@ function FilterChips({ onOpenSheet }) {
 
   return (
     <>
-      <View style={layout.wrap}>
+      <ChipStrip>
         <Chip label="Brands" endIcon="chevron-down" onPress={() => onOpenSheet({ brands: true })} />
         <Chip
           label="Flight numbers"
@@ -34,7 +34,7 @@ function FilterChips({ onOpenSheet }) {
           onPress={() => onOpenSheet({ flight: true })}
         />
         <Chip label="Plastics" onPress={() => navigation.navigate('PlasticCompare')} />
-      </View>
+      </ChipStrip>
       <View style={layout.wrap}>
         {DISC_TYPES.map((option) => (
           <Chip
@@ -45,29 +45,25 @@ function FilterChips({ onOpenSheet }) {
             onPress={() => dispatch(filtersChanged({ type: option === type ? null : option }))}
           />
         ))}
+        {active.map(({ key, label, undo }) => (
+          <Chip
+            key={key}
+            selected
+            label={label}
+            aria-label={`Remove filter: ${label}`}
+            endIcon="close"
+            onPress={() => dispatch(undo)}
+          />
+        ))}
+        {moved.length > 0 && (
+          <Chip
+            role="checkbox"
+            label="Similar to criteria"
+            selected={similar}
+            onPress={() => dispatch(filtersChanged({ similar: !similar }))}
+          />
+        )}
       </View>
-      {active.length > 0 && (
-        <View style={layout.wrap}>
-          {active.map(({ key, label, undo }) => (
-            <Chip
-              key={key}
-              selected
-              label={label}
-              aria-label={`Remove filter: ${label}`}
-              endIcon="close"
-              onPress={() => dispatch(undo)}
-            />
-          ))}
-          {moved.length > 0 && (
-            <Chip
-              role="checkbox"
-              label="Similar to criteria"
-              selected={similar}
-              onPress={() => dispatch(filtersChanged({ similar: !similar }))}
-            />
-          )}
-        </View>
-      )}
     </>
   );
 }

@@ -11,8 +11,10 @@ import CatalogNeeded from '../app/CatalogNeeded';
 
 function NoResults({ results: { criteria, hiddenByFilters } }) {
   const dispatch = useDispatch();
-  const blamesFilters = hiddenByFilters > 0 || (!criteria.q && hasFilters(criteria));
-  if (!blamesFilters) {
+  if (!criteria.q && !hasFilters(criteria)) {
+    return <EmptyState icon="disc-outline" title="The catalog is empty" message="Try again later." />;
+  }
+  if (criteria.q && hiddenByFilters === 0) {
     return (
       <EmptyState
         icon="search-outline"

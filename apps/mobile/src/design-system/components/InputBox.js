@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { radius, spacing } from '../spacing';
 import { makeStyles, useTheme } from '../ThemeProvider';
 import { fonts } from '../typography';
+import { KeepInSight } from './ScreenScroll';
 
 const useStyles = makeStyles((theme) => ({
   box: {
@@ -36,11 +37,13 @@ const useStyles = makeStyles((theme) => ({
 export default function InputBox({ start, end, invalid, style, onBlur, ...props }) {
   const styles = useStyles();
   const theme = useTheme();
+  const frame = useRef(null);
+  const keepInSight = useContext(KeepInSight);
   const [focused, setFocused] = useState(false);
   const ring = focused && [styles.focused, invalid && styles.focusedInvalid];
 
   return (
-    <View style={[styles.box, ring, invalid && styles.invalid]}>
+    <View ref={frame} style={[styles.box, ring, invalid && styles.invalid]}>
       {start}
       <TextInput
         autoCorrect={false}
@@ -49,9 +52,13 @@ export default function InputBox({ start, end, invalid, style, onBlur, ...props 
         placeholderTextColor={theme.muted}
         cursorColor={theme.primary}
         style={[styles.input, style]}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          keepInSight(frame.current);
+        }}
         onBlur={() => {
           setFocused(false);
+          keepInSight(null);
           onBlur?.();
         }}
         {...props}

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import layout from '../layout';
@@ -28,18 +28,6 @@ export function ScreenHeader({ style, children }) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   return <View style={[styles.bar, styles.header, style, { paddingTop }]}>{children}</View>;
-}
-
-export function ScreenScroll(props) {
-  return (
-    <ScrollView
-      tabIndex={0}
-      focusable={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layout.page}
-      {...props}
-    />
-  );
 }
 
 /** Its surface runs on under the home bar. */

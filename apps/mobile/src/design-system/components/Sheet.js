@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import layout from '../layout';
 import { TOUCH_TARGET, radius, spacing } from '../spacing';
 import { makeStyles } from '../ThemeProvider';
-import { ScreenScroll } from './Screen';
+import ScreenScroll from './ScreenScroll';
 import Text from './Text';
 
 const TITLE_ID = 'sheet-title';

@@ -6,8 +6,8 @@ import { typography } from '../typography';
 const TONES = ['text', 'muted', 'error', 'primary', 'onPrimary', 'warning', 'surface'];
 
 const variants = StyleSheet.create(typography);
-const useTones = makeStyles((theme) => (
-  Object.fromEntries(TONES.map((tone) => [tone, { color: theme[tone], flexShrink: 1, minWidth: 0 }]))
+const useTones = makeStyles((theme) => Object.fromEntries(
+  TONES.map((tone) => [tone, { color: theme[tone], flexShrink: 1, minWidth: 0 }]),
 ));
 
 export default function Text({ variant = 'body', tone = 'text', style, ...props }) {

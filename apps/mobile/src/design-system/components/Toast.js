@@ -39,7 +39,10 @@ export default function Toast({ message, onExpire }) {
   }, [onExpire]);
 
   return (
-    <View style={[styles.area, { paddingBottom }, passThrough && styles.passThrough]}>
+    <View
+      collapsable={false}
+      style={[styles.area, { paddingBottom }, passThrough && styles.passThrough]}
+    >
       <View role="status" style={styles.toast}>
         <Text variant="label" tone="surface">{message}</Text>
       </View>

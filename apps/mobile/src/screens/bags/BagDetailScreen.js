@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import BackHeader from '../../components/app/BackHeader';
@@ -9,7 +9,7 @@ import ReorderList from '../../components/bags/ReorderList';
 import SortPage from '../../components/bags/SortPage';
 import EntryActionSheet from '../../components/entries/EntryActionSheet';
 import {
-  Button, EmptyState, IconButton, Screen, ScreenScroll, Sheet, Spinner,
+  Button, EmptyState, IconButton, Screen, ScreenScroll, Sheet,
 } from '../../design-system';
 import { selectBag, selectBagDiscs } from '../../store/bags/bagSelectors';
 import { bagChosen, bagDeleted } from '../../store/bags/inventorySlice';
@@ -22,8 +22,6 @@ export default function BagDetailScreen({ navigation, route }) {
   const discs = useSelector((state) => selectBagDiscs(state, bagId));
   const [sheet, setSheet] = useState({});
   const [isReordering, setReordering] = useState(false);
-  // The drag grid is slow to mount, so the toolbar answers first.
-  const isGridReady = useDeferredValue(isReordering);
 
   const onEntryAction = useCallback((action, disc) => {
     if (action === 'edit') navigation.navigate('EntryEdit', { entryId: disc.id });
@@ -74,10 +72,9 @@ export default function BagDetailScreen({ navigation, route }) {
             onSort={() => setSheet({ sort: true })}
             onReorder={() => setReordering(!isReordering)}
           />
-          {!isReordering && <EntryList discs={discs} onAction={onEntryAction} />}
-          {isReordering && (
-            isGridReady ? <ReorderList bagId={bagId} discs={discs} /> : <Spinner label="Loading discs" />
-          )}
+          {isReordering
+            ? <ReorderList discs={discs} />
+            : <EntryList discs={discs} onAction={onEntryAction} />}
         </>
       )}
       {sheet.menu && (

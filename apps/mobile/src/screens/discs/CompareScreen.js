@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import BackHeader from '../../components/app/BackHeader';
 import CompareTable from '../../components/discs/CompareTable';
-import { Button, EmptyState, Screen, ScreenScroll, spacing } from '../../design-system';
+import { Button, EmptyState, Screen, ScreenScroll } from '../../design-system';
 import { selectComparedMolds, toggleCompared } from '../../store/compareSlice';
-
-const styles = StyleSheet.create({ content: { padding: 6, paddingVertical: spacing.sm } });
 
 export default function CompareScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -15,7 +12,7 @@ export default function CompareScreen({ navigation }) {
   return (
     <Screen>
       <BackHeader title="Compare" />
-      <ScreenScroll contentContainerStyle={styles.content}>
+      <ScreenScroll contentContainerStyle={null}>
         {molds.length > 0 ? (
           <CompareTable molds={molds} onRemove={(mold) => dispatch(toggleCompared(mold.id))} />
         ) : (
@@ -24,7 +21,7 @@ export default function CompareScreen({ navigation }) {
             title="Nothing to compare"
             message="Open a disc and tap Compare to put it here."
           >
-            <Button label="Find discs" onPress={() => navigation.popTo('Home', { screen: 'Search' })} />
+            <Button label="Go back" onPress={() => navigation.goBack()} />
           </EmptyState>
         )}
       </ScreenScroll>

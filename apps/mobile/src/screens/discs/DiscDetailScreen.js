@@ -43,7 +43,7 @@ export default function DiscDetailScreen({ route }) {
               aria-label={isCompared ? 'Remove from Compare' : undefined}
               onPress={() => dispatch(toggleCompared(moldId))}
             />
-            <Button kind="soft" label="Buy" icon="open-outline" onPress={buy} />
+            <Button kind="soft" label="Buy" icon="open-outline" style={layout.grow} onPress={buy} />
           </View>
           <PlasticsCard mold={mold} />
           <SimilarList flight={mold} excludeId={moldId} bagId={bagId} onAdd={setAdding} />

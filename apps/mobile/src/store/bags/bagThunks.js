@@ -24,13 +24,13 @@ export const addEntry = ({ customDisc, ...entry }) => (dispatch, getState) => {
   return true;
 };
 
-/** Moves a disc up (−1) or down (1) in the order on screen, as a drag would. */
-export const nudgeEntry = (disc, places) => (dispatch, getState) => {
+/** Moves a disc some places down the order on screen, which then becomes the manual order. */
+export const shiftEntry = (disc, places) => (dispatch, getState) => {
   const entryIds = selectBagDiscs(getState(), disc.bagId).map(({ id }) => id);
   const from = entryIds.indexOf(disc.id);
   const to = from + places;
-  if (!entryIds[to]) return;
-  [entryIds[from], entryIds[to]] = [entryIds[to], entryIds[from]];
+  if (to === from || !entryIds[to]) return;
+  entryIds.splice(to, 0, ...entryIds.splice(from, 1));
   dispatch(bagReordered({ id: disc.bagId, entryIds }));
 };
 

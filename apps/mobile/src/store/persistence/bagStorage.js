@@ -1,6 +1,5 @@
 import { shallowEqual } from 'react-redux';
 
-import withDeadline from '../../services/withDeadline';
 import { decodeBags, encodeBags } from './bagFormat';
 import { readProblemChanged, writeFailed, writeSucceeded } from './storageStatusSlice';
 
@@ -50,12 +49,15 @@ export default function createBagStorage(storage, dispatch) {
   async function writeLatest() {
     const saved = latest;
     if (shallowEqual(saved, written)) return;
+    const timer = setTimeout(() => dispatch(writeFailed()), PATIENCE_MS);
     try {
-      await withDeadline(PATIENCE_MS, () => storage.setItem(KEY, encodeBags(saved)));
+      await storage.setItem(KEY, encodeBags(saved));
       written = saved;
       dispatch(writeSucceeded());
     } catch {
       dispatch(writeFailed());
+    } finally {
+      clearTimeout(timer);
     }
   }
 
