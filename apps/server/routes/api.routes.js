@@ -6,16 +6,16 @@ import { recordEvent } from '../controllers/events.record.controller.js';
 import { sendHealth } from '../controllers/health.check.controller.js';
 import { searchMolds } from '../controllers/molds.search.controller.js';
 import { searchQuerySchema, usageEventSchema } from '../lib/requestSchemas.js';
+import { smallJsonBody } from '../middleware/jsonBody.middleware.js';
 import { validate } from '../middleware/validate.middleware.js';
 
 export function apiRoutes({ published, logger }) {
   const router = express.Router();
-  const smallJson = express.json({ limit: '1kb', inflate: false });
 
   router.get('/search', validate('query', searchQuerySchema), searchMolds(published));
   router.get('/catalog/version', sendVersion(published));
   router.get('/catalog/snapshot', sendSnapshot(published));
-  router.post('/events', smallJson, validate('body', usageEventSchema), recordEvent(logger));
+  router.post('/events', smallJsonBody, validate('body', usageEventSchema), recordEvent(logger));
   router.get('/health', sendHealth(published));
 
   return router;

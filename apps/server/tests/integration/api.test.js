@@ -161,12 +161,19 @@ describe('POST /events', () => {
     ['broken JSON', '{"event":', {}, 400, /^The body must be a valid JSON object/],
     ['another content type', 'event=search', { 'Content-Type': 'text/plain' }, 400, /^The body must be/],
     ['an oversized body', { ...EVENT, at: 'x'.repeat(50_000) }, {}, 413, /too large/],
+    ['a huge body before it arrives', '{', { 'Content-Length': '500000000' }, 413, /too large/],
     ['a compressed body', EVENT, { 'Content-Encoding': 'gzip' }, 415, /^Unsupported/],
     ['an unknown charset', '{}', { 'Content-Type': 'application/json; charset=utf-99' }, 415, /^Unsupported/],
   ])('refuses %s', async (_, body, headers, status, message) => {
     const reply = await api.post('/events').type('json').set(headers).send(body);
     expect(reply.status).toBe(status);
     expect(reply.body).toEqual({ message: expect.stringMatching(message) });
+  });
+
+  test('refuses an oversized body of undeclared length', async () => {
+    const chunked = api.post('/events').type('json');
+    chunked.write(' '.repeat(5000));
+    await chunked.expect(413);
   });
 });
 
