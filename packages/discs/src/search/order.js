@@ -1,7 +1,8 @@
 import { wordsOf } from './text.js';
 
-// Padding puts "#2 Driver" before "10 Meter".
-const sortKeyOf = (name) => wordsOf(name).join(' ').replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+// Padding puts "#2 Driver" before "10 Meter", and the tilde puts both after Z, as in a phone book.
+const sortKeyOf = (name) => wordsOf(name).join(' ')
+  .replace(/\d+/g, (digits, at) => (at === 0 ? '~' : '') + digits.padStart(6, '0'));
 
 function compare(a, b) {
   if (a === b) return 0;

@@ -16,7 +16,7 @@ test.each([
 });
 
 test('names sort without regard to case or accents, and numbers by value', () => {
-  const sorted = ['#2 Driver', '10 Meter', 'Älva', 'Anax', 'unLace', 'Zone', 'Zone OS', 'Zoned'];
+  const sorted = ['Älva', 'Anax', 'unLace', 'Zone', 'Zone OS', 'Zoned', '#2 Driver', '10 Meter'];
   const items = Object.freeze(sorted.map((name) => ({ name })).reverse());
   expect(namesOf(sortByName(items))).toEqual(sorted);
 });
