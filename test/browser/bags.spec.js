@@ -38,7 +38,7 @@ test('sorting leaves the manual order, and dragging starts from the order on scr
   await expect(player.entries()).toHaveText([/^Wraith/, /^Buzzz/, /^Aviar/]);
 });
 
-test('a bag of 100 scrolls by touch to its last row, which still moves', async ({ player }) => {
+test('a bag of 100 scrolls by touch after a swipe, and its last row can be moved', async ({ player }) => {
   await player.launch({ Tournament: numbered(100), Woods: [] });
   await player.openBag('Tournament');
   await player.swipe(player.entries().first());

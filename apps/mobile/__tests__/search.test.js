@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createBag, launch, press, type, wait } from './support/app';
 import { createPhone } from './support/phone';
@@ -86,6 +87,16 @@ test('a first launch with no network asks for a connection while Bags still work
   await press('Retry');
   expect(rows()).toEqual(['Axiom Envy']);
   expect(phone.catalog.events).toEqual([]);
+});
+
+test('a return to the foreground a day later downloads a newer catalog', async () => {
+  AppState.addEventListener.mockClear();
+  await launch(phone);
+  phone.catalog.version = 2;
+  jest.setSystemTime(Date.now() + 24 * 3_600_000);
+  AppState.addEventListener.mock.calls.forEach(([, onChange]) => onChange('active'));
+  await wait();
+  expect(JSON.parse(phone.disk.snapshot).version).toBe(2);
 });
 
 test('a mold found online, newer than the snapshot, shows its brand and is not tagged', async () => {

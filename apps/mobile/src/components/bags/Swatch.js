@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles } from '../../design-system';
@@ -37,9 +38,11 @@ const useStyles = makeStyles((theme) => ({
   rim: { borderWidth: 3, borderColor: theme.isDark ? '#FFFFFF38' : '#00000024' },
 }));
 
-export default function Swatch({ color, size = 34 }) {
+function Swatch({ color, size = 34 }) {
   const styles = useStyles();
   const word = color?.toLowerCase().split(/[^a-z]+/).find((part) => COLORS.has(part));
   const disc = { width: size, height: size, borderRadius: size, backgroundColor: COLORS.get(word) };
   return <View style={[disc, word ? styles.rim : styles.outline]} />;
 }
+
+export default memo(Swatch);

@@ -1,8 +1,10 @@
 import { memo, useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useSelector } from 'react-redux';
 
 import { Card, Icon, Text, Touchable, layout, makeStyles, radius } from '../../design-system';
+import { selectBagDiscs } from '../../store/bags/bagSelectors';
 import EntryRow from './EntryRow';
 
 const ACTIONS = [
@@ -22,7 +24,13 @@ const useStyles = makeStyles((theme) => ({
   delete: { backgroundColor: theme.error },
 }));
 
-function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
+// A row stands for a position in the bag, so a sort redraws this and not its gestures.
+function DiscAt({ bagId, position, ...props }) {
+  const disc = useSelector((state) => selectBagDiscs(state, bagId)[position]);
+  return disc && <EntryRow disc={disc} {...props} />;
+}
+
+function SwipeEntryRow({ bagId, position, onAction, onSwipeOpen }) {
   const styles = useStyles();
   const swipeable = useRef(null);
   // The end of a swipe can also arrive as a press.
@@ -39,7 +47,7 @@ function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
           style={[layout.fill, layout.center, styles[name]]}
           onPress={() => {
             swipeable.current.close();
-            onAction(name, disc);
+            onAction(name, position);
           }}
         >
           <Icon name={icon} tone="onPrimary" />
@@ -50,11 +58,12 @@ function SwipeEntryRow({ disc, onAction, onSwipeOpen }) {
   );
 
   const row = (
-    <EntryRow
-      disc={disc}
+    <DiscAt
+      bagId={bagId}
+      position={position}
       accessibilityActions={SPOKEN_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, disc)}
-      onPress={() => !isSwiped.current && onAction('edit', disc)}
+      onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, position)}
+      onPress={() => !isSwiped.current && onAction('edit', position)}
     />
   );
 

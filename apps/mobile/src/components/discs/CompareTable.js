@@ -24,7 +24,7 @@ const Cell = (props) => <Text variant="caption" style={layout.centerText} {...pr
 const ROWS = [
   ['Brand', (mold) => <Cell>{mold.brand}</Cell>],
   ...FLIGHT_KEYS.map((key) => [
-    FLIGHT_RANGES[key].label, (mold) => <FlightTile flightKey={key} flight={mold} />,
+    FLIGHT_RANGES[key].label, (mold) => <FlightTile flightKey={key} value={mold[key]} />,
   ]),
   ['Stability', (mold) => (
     <>

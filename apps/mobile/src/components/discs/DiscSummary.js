@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatNumber, labelOf, stabilityClassOf, stabilityOf } from '@bagwright/discs';
 import { View } from 'react-native';
 
@@ -6,7 +7,7 @@ import DiscTags from './DiscTags';
 import { brandAndTypeOf, dotted } from './discWords';
 import FlightTiles from './FlightTiles';
 
-export default function DiscSummary({ disc }) {
+function DiscSummary({ disc }) {
   const stability = `${labelOf(stabilityClassOf(disc))} (stability ${formatNumber(stabilityOf(disc))})`;
   return (
     <Card>
@@ -19,3 +20,5 @@ export default function DiscSummary({ disc }) {
     </Card>
   );
 }
+
+export default memo(DiscSummary);

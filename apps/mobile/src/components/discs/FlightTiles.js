@@ -1,4 +1,5 @@
 import { FLIGHT_KEYS, FLIGHT_RANGES, describeFlight, formatNumber } from '@bagwright/discs';
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 
 import { fonts, makeStyles, radius, spacing, typography } from '../../design-system';
@@ -23,23 +24,23 @@ const useStyles = makeStyles(({ tints }) => ({
   largeLabel: { fontFamily: fonts.regular, fontSize: 14 },
 }));
 
-export function FlightTile({ flightKey, flight, large }) {
+export const FlightTile = memo(({ flightKey, value, large }) => {
   const styles = useStyles();
   const { label } = FLIGHT_RANGES[flightKey];
   return (
     <Text style={[styles.tile, styles[flightKey], large && styles.large]}>
       <Text style={large ? styles.largeLabel : styles.label}>{large ? label : label[0]}</Text>
-      {(large ? '\n' : ' ') + formatNumber(flight[flightKey])}
+      {(large ? '\n' : ' ') + formatNumber(value)}
     </Text>
   );
-}
+});
 
 export default function FlightTiles({ flight, large }) {
   const styles = useStyles();
   return (
     <View role="img" accessible={large} aria-label={describeFlight(flight)} style={styles.tiles}>
       {FLIGHT_KEYS.map((key) => (
-        <FlightTile key={key} flightKey={key} flight={flight} large={large} />
+        <FlightTile key={key} flightKey={key} value={flight[key]} large={large} />
       ))}
     </View>
   );

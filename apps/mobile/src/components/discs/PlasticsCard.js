@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Card, Text } from '../../design-system';
 import { selectBrandPlastics } from '../../store/catalog/catalogSelectors';
 
-export default function PlasticsCard({ mold }) {
+function PlasticsCard({ mold }) {
   const others = useSelector((state) => selectBrandPlastics(state, mold.brandId))
     .filter((name) => !mold.plastics.includes(name));
   const hasOwn = mold.plastics.length > 0;
@@ -20,3 +21,5 @@ export default function PlasticsCard({ mold }) {
     </Card>
   );
 }
+
+export default memo(PlasticsCard);

@@ -8,7 +8,11 @@ import DiscardPage from './DiscardPage';
 export default function FormExit({ isChanged, isDone }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
-  const stay = () => setHeldAction(null);
+  const close = () => setHeldAction(null);
+  const leave = () => {
+    close();
+    navigation.dispatch(heldAction);
+  };
 
   usePreventRemove(isChanged && !isDone, ({ data }) => setHeldAction(data.action));
   useEffect(() => {
@@ -16,8 +20,8 @@ export default function FormExit({ isChanged, isDone }) {
   }, [isDone, navigation]);
 
   return heldAction && (
-    <Sheet onClose={stay}>
-      <DiscardPage onKeep={stay} onDiscard={() => navigation.dispatch(heldAction)} />
+    <Sheet onClose={close}>
+      <DiscardPage onKeep={close} onDiscard={leave} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { DISC_TYPES, labelOf } from '@bagwright/discs';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,10 +9,9 @@ import { selectChosenBrands, selectFilters } from '../../store/search/searchSele
 import { brandToggled, filtersChanged, rangeChanged } from '../../store/search/searchSlice';
 import { describeRanges } from './filterWords';
 
-function FilterChips({ onOpenSheet }) {
+const Chips = memo(({ filters: { ranges, type, stability, similar }, onOpenSheet }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { ranges, type, stability, similar } = useSelector(selectFilters);
   const brands = useSelector(selectChosenBrands);
   const moved = describeRanges(ranges);
 
@@ -66,6 +65,9 @@ function FilterChips({ onOpenSheet }) {
       </View>
     </>
   );
-}
+});
 
-export default memo(FilterChips);
+export default function FilterChips({ onOpenSheet }) {
+  // Deferred, so that a slider being dragged in front of these chips is drawn first.
+  return <Chips filters={useDeferredValue(useSelector(selectFilters))} onOpenSheet={onOpenSheet} />;
+}

@@ -1,5 +1,5 @@
 import { countOf } from '@bagwright/discs';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -31,9 +31,8 @@ function Total() {
   );
 }
 
-function ResultList({ onOpen, onOpenSheet }) {
+const Results = memo(({ results, onOpen, onOpenSheet }) => {
   const dispatch = useDispatch();
-  const results = useSelector(selectResults);
   const list = useRef(null);
   const [isScrolled, setScrolled] = useState(false);
 
@@ -58,7 +57,7 @@ function ResultList({ onOpen, onOpenSheet }) {
         renderItem={renderItem}
         initialNumToRender={7}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         onEndReached={() => dispatch(loadNextPage())}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PIN_AFTER)}
         onScrollBeginDrag={Keyboard.dismiss}
@@ -70,11 +69,14 @@ function ResultList({ onOpen, onOpenSheet }) {
             <Total />
           </View>
         )}
-        ListFooterComponent={ResultsEnd}
+        ListFooterComponent={<ResultsEnd results={results} />}
       />
       {isScrolled && <PinnedFilters onPress={scrollToTop} />}
     </View>
   );
-}
+});
 
-export default memo(ResultList);
+export default function ResultList(props) {
+  // Deferred, so that drawing a reply never holds up the next key or slider move.
+  return <Results results={useDeferredValue(useSelector(selectResults))} {...props} />;
+}

@@ -3,9 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionRow, Button, Card, EmptyState, Spinner } from '../../design-system';
-import {
-  hasFilters, selectCriteria, selectResults, selectSearchStatus,
-} from '../../store/search/searchSelectors';
+import { hasFilters, selectCriteria, selectSearchStatus } from '../../store/search/searchSelectors';
 import { filtersCleared } from '../../store/search/searchSlice';
 import CatalogNeeded from '../app/CatalogNeeded';
 
@@ -34,9 +32,8 @@ function NoResults({ results: { criteria, hiddenByFilters } }) {
 }
 
 /** What follows the last row: more to load, why there are none, and a way to a custom disc. */
-export default function ResultsEnd() {
+export default function ResultsEnd({ results }) {
   const navigation = useNavigation();
-  const results = useSelector(selectResults);
   const unavailable = useSelector((state) => selectSearchStatus(state) === 'unavailable');
   const name = useSelector((state) => (results?.criteria ?? selectCriteria(state)).q);
 

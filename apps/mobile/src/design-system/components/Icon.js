@@ -1,7 +1,10 @@
+import { memo } from 'react';
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 
 import { useTheme } from '../ThemeProvider';
 
-export default function Icon({ name, size = 20, tone = 'text' }) {
+function Icon({ name, size = 20, tone = 'text' }) {
   return <Ionicons name={name} size={size} color={useTheme()[tone]} aria-hidden />;
 }
+
+export default memo(Icon);

@@ -1,13 +1,15 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../spacing';
+import { TOUCH_TARGET, spacing } from '../spacing';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import InputBox from './InputBox';
 
 const styles = StyleSheet.create({
   icon: { justifyContent: 'center', paddingLeft: spacing.inset },
+  // Android selects the text again if a focused input changes width, losing the first key.
+  roomForClear: { width: TOUCH_TARGET },
 });
 
 export default function SearchBox({ label, value, onChangeText, ...props }) {
@@ -28,7 +30,7 @@ export default function SearchBox({ label, value, onChangeText, ...props }) {
       enterKeyHint="search"
       selectTextOnFocus
       start={<View style={styles.icon}><Icon name="search-outline" /></View>}
-      end={value !== '' && (
+      end={value === '' ? <View style={styles.roomForClear} /> : (
         <IconButton icon="close-circle" label="Clear text" size={20} tone="muted" onPress={clear} />
       )}
       {...props}

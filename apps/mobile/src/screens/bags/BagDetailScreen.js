@@ -74,7 +74,7 @@ export default function BagDetailScreen({ navigation, route }) {
           />
           {isReordering
             ? <ReorderList discs={discs} />
-            : <EntryList discs={discs} onAction={onEntryAction} />}
+            : <EntryList bagId={bagId} onAction={onEntryAction} />}
         </>
       )}
       {sheet.menu && (
