@@ -89,8 +89,18 @@ test.each([
   await press('Start afresh');
   await press('Keep a copy and start afresh');
   await createBag('Glow');
-  expect(phone.storage.setItem.mock.calls[0]).toEqual([expect.stringMatching(/^bags\.set-aside\./), damaged]);
+  expect(phone.storage.setItem.mock.calls[0]).toEqual([expect.stringMatching(/^bags\.backup\./), damaged]);
   expect(storedNames(phone)).toEqual(['Glow']);
+});
+
+test('a reset of corrupt data disables usage events', async () => {
+  const phone = createPhone({ bags: '{' });
+  await launch(phone);
+  await press('Start afresh');
+  await press('Keep a copy and start afresh');
+  await press('Gap Report', 'tab');
+  expect(phone.catalog.events).toEqual([]);
+  expect(JSON.parse(phone.disk.bags).settings.usageStatsEnabled).toBe(false);
 });
 
 test('there is no fresh start when the copy cannot be kept', async () => {

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, ConfirmPage, Screen, Sheet } from '../../design-system';
 import {
-  retryRead, selectStorageStatus, startAfresh,
+  resetBags, retryRead, selectStorageStatus,
 } from '../../store/persistence/storageStatusSlice';
 import ProblemPage from './ProblemPage';
 
@@ -30,7 +30,7 @@ const PROBLEMS = {
     message: 'Bagwright can’t open them. If you start afresh, a copy is kept on this phone.',
     canStartAfresh: true,
   },
-  notSetAside: {
+  backupFailed: {
     title: 'Couldn’t keep a copy of your bags',
     message: 'Nothing has been changed. Free some space on the phone and try again.',
     canStartAfresh: true,
@@ -59,12 +59,12 @@ export default function StorageGate({ children }) {
         <Sheet onClose={close}>
           <ConfirmPage
             title="Start with no bags?"
-            message="A copy of the old data stays on this phone, but the app will no longer show it. Usage statistics go back to on; you can change that in About."
+            message="A copy of the old data stays on this phone, but the app will no longer show it. Usage statistics will be off; you can change that in About."
             confirmLabel="Keep a copy and start afresh"
             onCancel={close}
             onConfirm={() => {
               close();
-              dispatch(startAfresh());
+              dispatch(resetBags());
             }}
           />
         </Sheet>

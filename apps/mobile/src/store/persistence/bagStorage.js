@@ -3,56 +3,59 @@ import { shallowEqual } from 'react-redux';
 import { decodeBags, encodeBags } from './bagFormat';
 import { readProblemChanged, writeFailed, writeSucceeded } from './storageStatusSlice';
 
-const KEY = 'bags';
-const PATIENCE_MS = 5000;
+const STORAGE_KEY = 'bags';
+const STORAGE_TIMEOUT_MS = 5000;
+
+// The undecodable data may contain an opt-out, so a reset must not enable usage events.
+const SETTINGS_AFTER_RESET = { usageStatsEnabled: false, catalogCheckedAt: null };
 
 /**
- * The storage that redux-persist sees for bags. redux-persist answers any failed read by writing
- * empty state, so `getItem` never fails: it stays pending until the bags are read or set aside.
+ * Creates the redux-persist storage adapter for bags. redux-persist writes empty state after a
+ * rejected read, so `getItem` stays pending until `readBags` or `backUpAndResetBags` succeeds.
  */
 export default function createBagStorage(storage, dispatch) {
-  let finishReading;
-  let unopenedText;
-  let latest;
-  let written;
-  let writes = Promise.resolve();
+  let resolveRead;
+  let undecodableText;
+  let latestState;
+  let persistedState;
+  let writeQueue = Promise.resolve();
 
-  const report = (problem) => dispatch(readProblemChanged(problem));
+  const reportProblem = (problem) => dispatch(readProblemChanged(problem));
 
-  async function read() {
-    const timer = setTimeout(() => report('slow'), PATIENCE_MS);
+  async function readBags() {
+    const timer = setTimeout(() => reportProblem('slow'), STORAGE_TIMEOUT_MS);
     try {
-      const text = await storage.getItem(KEY);
+      const text = await storage.getItem(STORAGE_KEY);
       const { saved, problem } = text === null ? {} : decodeBags(text);
       if (problem) {
-        unopenedText = text;
-        report(problem);
+        undecodableText = text;
+        reportProblem(problem);
       } else {
-        finishReading(saved);
+        resolveRead(saved);
       }
     } catch {
-      report('unreadable');
+      reportProblem('unreadable');
     } finally {
       clearTimeout(timer);
     }
   }
 
-  async function setAside() {
+  async function backUpAndResetBags() {
     try {
-      await storage.setItem(`${KEY}.set-aside.${new Date().toISOString()}`, unopenedText);
-      finishReading(undefined);
+      await storage.setItem(`${STORAGE_KEY}.backup.${new Date().toISOString()}`, undecodableText);
+      resolveRead({ settings: SETTINGS_AFTER_RESET });
     } catch {
-      report('notSetAside');
+      reportProblem('backupFailed');
     }
   }
 
-  async function writeLatest() {
-    const saved = latest;
-    if (shallowEqual(saved, written)) return;
-    const timer = setTimeout(() => dispatch(writeFailed()), PATIENCE_MS);
+  async function writeLatestState() {
+    const state = latestState;
+    if (shallowEqual(state, persistedState)) return;
+    const timer = setTimeout(() => dispatch(writeFailed()), STORAGE_TIMEOUT_MS);
     try {
-      await storage.setItem(KEY, encodeBags(saved));
-      written = saved;
+      await storage.setItem(STORAGE_KEY, encodeBags(state));
+      persistedState = state;
       dispatch(writeSucceeded());
     } catch {
       dispatch(writeFailed());
@@ -61,26 +64,26 @@ export default function createBagStorage(storage, dispatch) {
     }
   }
 
-  // One at a time, so that an older write can't land after a newer one.
-  function write() {
-    writes = writes.then(writeLatest);
-    return writes;
+  // Writes are serialized, so that an older write cannot complete after a newer one.
+  function enqueueWrite() {
+    writeQueue = writeQueue.then(writeLatestState);
+    return writeQueue;
   }
 
   return {
-    read,
-    write,
-    setAside,
+    readBags,
+    enqueueWrite,
+    backUpAndResetBags,
     async getItem() {
-      written = await new Promise((resolve) => {
-        finishReading = resolve;
-        read();
+      persistedState = await new Promise((resolve) => {
+        resolveRead = resolve;
+        readBags();
       });
-      return written;
+      return persistedState;
     },
     setItem(key, { inventory, settings }) {
-      latest = { inventory, settings };
-      return write();
+      latestState = { inventory, settings };
+      return enqueueWrite();
     },
   };
 }

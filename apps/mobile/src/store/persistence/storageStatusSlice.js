@@ -21,7 +21,9 @@ export const selectStorageStatus = (state) => state.storageStatus;
 
 export const retryRead = () => (dispatch, getState, { bagStorage }) => {
   dispatch(readProblemChanged(null));
-  return bagStorage.read();
+  return bagStorage.readBags();
 };
-export const retryWrite = () => (dispatch, getState, { bagStorage }) => bagStorage.write();
-export const startAfresh = () => (dispatch, getState, { bagStorage }) => bagStorage.setAside();
+export const retryWrite = () => (dispatch, getState, { bagStorage }) => bagStorage.enqueueWrite();
+export const resetBags = () => (dispatch, getState, { bagStorage }) => (
+  bagStorage.backUpAndResetBags()
+);
