@@ -24,7 +24,11 @@ const useStyles = makeStyles((theme) => ({
   tall: { flexBasis: '100%' },
   handleArea: { height: spacing.lg },
   handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: theme.border },
-  header: { justifyContent: 'space-between', paddingHorizontal: spacing.md },
+  header: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   titles: { flexShrink: 1 },
   footer: { padding: spacing.md, paddingTop: spacing.sm, gap: spacing.sm },
 }));
