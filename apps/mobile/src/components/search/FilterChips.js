@@ -1,6 +1,6 @@
 import { DISC_TYPES, labelOf } from '@bagwright/discs';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,17 +9,18 @@ import { selectChosenBrands, selectFilters } from '../../store/search/searchSele
 import { brandToggled, filtersChanged, rangeChanged } from '../../store/search/searchSlice';
 import { describeRanges } from './filterWords';
 
-const Chips = memo(({ filters: { ranges, type, stability, similar }, onOpenSheet }) => {
+function FilterChips({ onOpenSheet }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const { ranges, type, stability, similar } = useSelector(selectFilters);
   const brands = useSelector(selectChosenBrands);
-  const moved = describeRanges(ranges);
+  const activeRanges = describeRanges(ranges);
 
-  const active = [
-    ...brands.map(({ id, name }) => ({ key: id, label: name, undo: brandToggled(id) })),
-    ...moved.map(({ key, label }) => ({ key, label, undo: rangeChanged({ key }) })),
+  const activeFilters = [
+    ...brands.map(({ id, name }) => ({ key: id, label: name, removeAction: brandToggled(id) })),
+    ...activeRanges.map(({ key, label }) => ({ key, label, removeAction: rangeChanged({ key }) })),
     stability && {
-      key: stability, label: labelOf(stability), undo: filtersChanged({ stability: null }),
+      key: stability, label: labelOf(stability), removeAction: filtersChanged({ stability: null }),
     },
   ].filter(Boolean);
 
@@ -44,17 +45,17 @@ const Chips = memo(({ filters: { ranges, type, stability, similar }, onOpenSheet
             onPress={() => dispatch(filtersChanged({ type: option === type ? null : option }))}
           />
         ))}
-        {active.map(({ key, label, undo }) => (
+        {activeFilters.map(({ key, label, removeAction }) => (
           <Chip
             key={key}
             selected
             label={label}
             aria-label={`Remove filter: ${label}`}
             endIcon="close"
-            onPress={() => dispatch(undo)}
+            onPress={() => dispatch(removeAction)}
           />
         ))}
-        {moved.length > 0 && (
+        {activeRanges.length > 0 && (
           <Chip
             role="checkbox"
             label="Similar to criteria"
@@ -65,9 +66,6 @@ const Chips = memo(({ filters: { ranges, type, stability, similar }, onOpenSheet
       </View>
     </>
   );
-});
-
-export default function FilterChips({ onOpenSheet }) {
-  // Deferred, so that a slider being dragged in front of these chips is drawn first.
-  return <Chips filters={useDeferredValue(useSelector(selectFilters))} onOpenSheet={onOpenSheet} />;
 }
+
+export default memo(FilterChips);

@@ -1,4 +1,5 @@
 import { FLIGHT_KEYS, FLIGHT_RANGES, FLIGHT_STEP, formatNumber, formatRange } from '@bagwright/discs';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -10,13 +11,22 @@ import FilterSheetFooter from './FilterSheetFooter';
 function FlightRange({ flightKey: key }) {
   const dispatch = useDispatch();
   const { label, min, max } = FLIGHT_RANGES[key];
-  const moved = useSelector((state) => selectFilters(state).ranges[key]);
+  const storedRange = useSelector((state) => selectFilters(state).ranges[key]);
+  // Non-null during a drag. Dispatching every step would re-render the screen behind the sheet.
+  const [draftRange, setDraftRange] = useState(null);
+  const range = draftRange ?? storedRange ?? [min, max];
+  const isNarrowed = range[0] > min || range[1] < max;
+  const commitRange = (newRange) => {
+    setDraftRange(null);
+    dispatch(rangeChanged({ key, range: newRange }));
+  };
+
   return (
     <View>
       <View style={layout.row}>
         <Text variant="label" style={layout.fill}>{label}</Text>
-        <Text variant="label" tone={moved ? 'primary' : 'muted'}>
-          {formatRange(key, ...(moved ?? []))}
+        <Text variant="label" tone={isNarrowed ? 'primary' : 'muted'}>
+          {formatRange(key, ...range)}
         </Text>
       </View>
       <RangeSliders
@@ -24,9 +34,11 @@ function FlightRange({ flightKey: key }) {
         min={min}
         max={max}
         step={FLIGHT_STEP}
-        range={moved ?? [min, max]}
+        range={range}
         format={formatNumber}
-        onChange={(range) => dispatch(rangeChanged({ key, range }))}
+        onDragStart={() => setDraftRange(range)}
+        onChange={draftRange ? setDraftRange : commitRange}
+        onDragEnd={commitRange}
       />
     </View>
   );

@@ -9,45 +9,60 @@ import Text from './Text';
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
 const styles = StyleSheet.create({
-  end: { minWidth: 32 },
+  label: { minWidth: 32 },
   slider: { flex: 1, height: TOUCH_TARGET },
 });
 
-/** A slider for each end of `range`. They can meet but not cross. */
-export default function RangeSliders({ name, min, max, step, range, format, onChange }) {
+/**
+ * Renders one slider per bound of `range`, keeping `range[0] <= range[1]`.
+ * `onChange` and `onDragEnd` receive the new range. Screen readers can trigger `onChange`
+ * without `onDragStart` or `onDragEnd`.
+ */
+export default function RangeSliders({
+  name, min, max, step, range, format, onChange, onDragStart, onDragEnd,
+}) {
   const theme = useTheme();
-  // The slider treats a value of 0 as unset, so it is given positions that start at 1.
-  const positionOf = (value) => (value - min) / step + 1;
+  // Slider treats `value={0}` as unset, so it receives 1-based step indexes.
+  const getStepIndex = (value) => (value - min) / step + 1;
+  const getStepValue = (stepIndex) => min + (Math.round(stepIndex) - 1) * step;
   const [low, high] = range;
-  const ends = [
-    { word: 'Minimum', value: low, floor: min, ceiling: high, rangeAt: (to) => [to, high] },
-    { word: 'Maximum', value: high, floor: low, ceiling: max, rangeAt: (to) => [low, to] },
+  const bounds = [
+    { label: 'Minimum', value: low, lowerLimit: min, upperLimit: high },
+    { label: 'Maximum', value: high, lowerLimit: low, upperLimit: max },
   ];
 
-  return ends.map(({ word, value, floor, ceiling, rangeAt }, index) => {
+  return bounds.map(({ label, value, lowerLimit, upperLimit }, index) => {
     const isLow = index === 0;
-    const moveTo = (to) => onChange(rangeAt(Math.min(ceiling, Math.max(floor, to))));
+    const buildRange = (newValue) => {
+      const clampedValue = Math.min(upperLimit, Math.max(lowerLimit, newValue));
+      return isLow ? [clampedValue, high] : [low, clampedValue];
+    };
+    const handleKeyDown = ({ key }) => {
+      if (KEY_STEPS[key]) onChange(buildRange(value + KEY_STEPS[key] * step));
+    };
     return (
-      <View key={word} style={layout.row}>
-        <Text variant="caption" tone="muted" style={styles.end} aria-hidden>
-          {word.slice(0, 3)}
+      <View key={label} style={layout.row}>
+        <Text variant="caption" tone="muted" style={styles.label} aria-hidden>
+          {label.slice(0, 3)}
         </Text>
         <Slider
           style={styles.slider}
           step={1}
           minimumValue={1}
-          maximumValue={positionOf(max)}
-          lowerLimit={isLow ? 0 : positionOf(floor)}
-          upperLimit={positionOf(ceiling) + (isLow ? 0 : 1)}
-          value={positionOf(value)}
-          onValueChange={(position) => moveTo(min + (Math.round(position) - 1) * step)}
+          maximumValue={getStepIndex(max)}
+          lowerLimit={isLow ? 0 : getStepIndex(lowerLimit)}
+          upperLimit={getStepIndex(upperLimit) + (isLow ? 0 : 1)}
+          value={getStepIndex(value)}
+          onSlidingStart={onDragStart}
+          onValueChange={(stepIndex) => onChange(buildRange(getStepValue(stepIndex)))}
+          onSlidingComplete={(stepIndex) => onDragEnd(buildRange(getStepValue(stepIndex)))}
           tapToSeek
           thumbTintColor={theme.primary}
           minimumTrackTintColor={isLow ? theme.border : theme.primary}
           maximumTrackTintColor={isLow ? theme.primary : theme.border}
           tabIndex={0}
-          onKeyDown={({ key }) => KEY_STEPS[key] && moveTo(value + KEY_STEPS[key] * step)}
-          accessibilityLabel={`${word} ${name}`}
+          onKeyDown={handleKeyDown}
+          accessibilityLabel={`${label} ${name}`}
           accessibilityValue={{ text: format(value) }}
           aria-valuemin={min}
           aria-valuemax={max}
