@@ -3,9 +3,11 @@ import { createSlice } from '@reduxjs/toolkit';
 import { APP_VERSION } from '../config/environment';
 import { selectStorageStatus } from './persistence/storageStatusSlice';
 
+export const DEFAULT_SETTINGS = { usageStatsEnabled: true, catalogCheckedAt: null };
+
 const slice = createSlice({
   name: 'settings',
-  initialState: { usageStatsEnabled: true, catalogCheckedAt: null },
+  initialState: DEFAULT_SETTINGS,
   reducers: {
     usageStatsToggled(state, { payload }) { state.usageStatsEnabled = payload; },
     catalogChecked(state, { payload }) { state.catalogCheckedAt = payload; },

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { RangeSliders, Sheet, SheetPage, SwitchRow, Text, layout } from '../../design-system';
 import { selectFilters } from '../../store/search/searchSelectors';
-import { filtersChanged, rangeChanged } from '../../store/search/searchSlice';
+import { filtersChanged, isFullRange, rangeChanged } from '../../store/search/searchSlice';
 import FilterSheetFooter from './FilterSheetFooter';
 
 function FlightRange({ flightKey: key }) {
@@ -15,7 +15,6 @@ function FlightRange({ flightKey: key }) {
   // Non-null during a drag. Dispatching every step would re-render the screen behind the sheet.
   const [draftRange, setDraftRange] = useState(null);
   const range = draftRange ?? storedRange ?? [min, max];
-  const isNarrowed = range[0] > min || range[1] < max;
   const commitRange = (newRange) => {
     setDraftRange(null);
     dispatch(rangeChanged({ key, range: newRange }));
@@ -25,7 +24,7 @@ function FlightRange({ flightKey: key }) {
     <View>
       <View style={layout.row}>
         <Text variant="label" style={layout.fill}>{label}</Text>
-        <Text variant="label" tone={isNarrowed ? 'primary' : 'muted'}>
+        <Text variant="label" tone={isFullRange(key, range) ? 'muted' : 'primary'}>
           {formatRange(key, ...range)}
         </Text>
       </View>

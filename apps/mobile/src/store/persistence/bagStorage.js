@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { DEFAULT_SETTINGS } from '../settingsSlice';
 import { decodeBags, encodeBags } from './bagFormat';
 import { readProblemChanged, writeFailed, writeSucceeded } from './storageStatusSlice';
 
@@ -7,7 +8,7 @@ const STORAGE_KEY = 'bags';
 const STORAGE_TIMEOUT_MS = 5000;
 
 // The undecodable data may contain an opt-out, so a reset must not enable usage events.
-const SETTINGS_AFTER_RESET = { usageStatsEnabled: false, catalogCheckedAt: null };
+const SETTINGS_AFTER_RESET = { ...DEFAULT_SETTINGS, usageStatsEnabled: false };
 
 /**
  * Creates the redux-persist storage adapter for bags. redux-persist writes empty state after a

@@ -6,6 +6,11 @@ import { moldsIn } from '../catalog/catalogSelectors';
 // `ranges` holds [min, max] for the sliders that were moved, and nothing for the others.
 const NO_FILTERS = { brandIds: [], ranges: {}, type: null, stability: null, similar: false };
 
+export function isFullRange(flightKey, [low, high]) {
+  const { min, max } = FLIGHT_RANGES[flightKey];
+  return low === min && high === max;
+}
+
 const slice = createSlice({
   name: 'search',
   initialState: {
@@ -27,8 +32,7 @@ const slice = createSlice({
       filters.brandIds = filters.brandIds.includes(id) ? others : [...others, id];
     },
     rangeChanged({ filters }, { payload: { key, range } }) {
-      const { min, max } = FLIGHT_RANGES[key];
-      if (!range || (range[0] === min && range[1] === max)) delete filters.ranges[key];
+      if (!range || isFullRange(key, range)) delete filters.ranges[key];
       else filters.ranges[key] = range;
       if (Object.keys(filters.ranges).length === 0) filters.similar = false;
     },
